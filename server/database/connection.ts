@@ -1,0 +1,47 @@
+import type { Logger } from "@server/logger";
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Pool, TypeOverrides, types } from "pg";
+import { applyMigrations } from "./migrate";
+import type { Database, Tables } from "./schema";
+
+const MAX_CONNECTION_COUNT = 8;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEPALIVE_DELAY_MS = 60_000;
+
+function createPool(databaseUrl: string, logger: Logger): Pool {
+  // By default pg parses a date as local midnight, which would shift a data date.
+  const typeParsers = new TypeOverrides();
+  typeParsers.setTypeParser(types.builtins.DATE, (text) => text);
+
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    types: typeParsers,
+  });
+
+  // An "error" event without a listener ends the process. A lost connection emits one on its
+  // client, and on the pool as well if it was idle. The pool reconnects on the next query.
+  pool.on("connect", (client) => {
+    client.on("error", (error) => logger.warn({ err: error }, "Database connection lost"));
+  });
+  pool.on("error", () => {});
+  return pool;
+}
+
+/** Connects and applies pending migrations. Close the result with `destroy()`. */
+export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const database = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPool(databaseUrl, logger) }),
+    plugins: [new CamelCasePlugin()],
+  });
+  try {
+    await applyMigrations(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,46 @@
+import type { DataDate } from "@core/dataDates";
+import type { DatedLayerId } from "@core/layers";
+import type { DailyRun, Database } from "./schema";
+
+export function findDailyRun(
+  database: Database,
+  layerId: DatedLayerId,
+  date: DataDate,
+): Promise<DailyRun | undefined> {
+  return database
+    .selectFrom("dailyRuns")
+    .where("layerId", "=", layerId)
+    .where("date", "=", date)
+    .selectAll()
+    .executeTakeFirst();
+}
+
+/** Inserts or updates a run. A run that is `done` is final and stays unchanged. */
+export async function saveDailyRun(database: Database, run: DailyRun): Promise<void> {
+  const { status, tileCount, error } = run;
+  await database
+    .insertInto("dailyRuns")
+    .values(run)
+    .onConflict((conflict) =>
+      conflict
+        .columns(["layerId", "date"])
+        .doUpdateSet({ status, tileCount, error })
+        .where("dailyRuns.status", "!=", "done"),
+    )
+    .execute();
+}
+
+/** Lists the dates whose run is `done`, oldest first. */
+export async function listPublishedDates(
+  database: Database,
+  layerId: DatedLayerId,
+): Promise<DataDate[]> {
+  const runs = await database
+    .selectFrom("dailyRuns")
+    .where("layerId", "=", layerId)
+    .where("status", "=", "done")
+    .select("date")
+    .orderBy("date")
+    .execute();
+  return runs.map(({ date }) => date);
+}
