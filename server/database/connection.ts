@@ -1,3 +1,4 @@
+import { ConfigError } from "@server/config";
 import type { Logger } from "@server/logger";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
@@ -31,16 +32,29 @@ function createPool(databaseUrl: string, logger: Logger): Pool {
   return pool;
 }
 
+async function checkConnection(pool: Pool): Promise<void> {
+  await pool.query("select 1").catch((cause: NodeJS.ErrnoException) => {
+    // When every address of a host refuses, Node's AggregateError has a code and no message.
+    const reason = cause.message || cause.code;
+    throw new ConfigError(
+      `Cannot connect to PostgreSQL: ${reason}. Check DATABASE_URL and that the server is running.`,
+      { cause },
+    );
+  });
+}
+
 /** Connects and applies pending migrations. Close the result with `destroy()`. */
 export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = createPool(databaseUrl, logger);
   const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl, logger) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
   try {
+    await checkConnection(pool);
     await applyMigrations(database);
   } catch (error) {
-    await database.destroy();
+    await pool.end();
     throw error;
   }
   return database;

@@ -44,3 +44,29 @@ export async function listPublishedDates(
     .execute();
   return runs.map(({ date }) => date);
 }
+
+/** Maps each layer to its newest published date that is not after `maxDate`, if it has one. */
+export async function findLatestDates(
+  database: Database,
+  maxDate?: DataDate,
+): Promise<Partial<Record<DatedLayerId, DataDate>>> {
+  const runs = await database
+    .selectFrom("dailyRuns")
+    .where("status", "=", "done")
+    .where("date", "<=", maxDate ?? "infinity")
+    .select(({ fn }) => ["layerId", fn.max("date").as("date")])
+    .groupBy("layerId")
+    .execute();
+  return Object.fromEntries(runs.map(({ layerId, date }) => [layerId, date]));
+}
+
+/** Lists the run with the newest date of each layer, whatever its status. */
+export function listLastRuns(database: Database): Promise<DailyRun[]> {
+  return database
+    .selectFrom("dailyRuns")
+    .distinctOn("layerId")
+    .selectAll()
+    .orderBy("layerId")
+    .orderBy("date", "desc")
+    .execute();
+}

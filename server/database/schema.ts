@@ -1,7 +1,7 @@
 import type { DataDate } from "@core/dataDates";
 import type { DatedLayerId } from "@core/layers";
 import type { TileCoordinates } from "@core/tileCoordinates";
-import type { Generated, Kysely } from "kysely";
+import type { Kysely } from "kysely";
 
 export const RUN_STATUSES = ["pending", "running", "done", "failed"] as const;
 
@@ -22,7 +22,7 @@ export interface Tables {
   dailyRuns: DailyRun;
   tiles: StoredTile & { tileSetId: string };
   imageryProducts: { date: DataDate; productId: string };
-  cachedImageryTiles: TileCoordinates & { id: Generated<string>; date: DataDate; body: Uint8Array };
+  cachedImageryTiles: TileCoordinates & { byteOffset: string; date: DataDate; body: Uint8Array };
 }
 
 /** The connection pool, one connection or a transaction. */

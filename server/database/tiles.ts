@@ -9,7 +9,7 @@ const INSERT_BATCH_SIZE = 64;
 /** One tile pyramid: a layer's day, the bathymetry (`date` null), or a climatology month (1-12). */
 export type TileSet = Pick<TileKey, "layerId" | "date"> | { climatologyMonth: number };
 
-function formatTileSetId(tileSet: TileSet): string {
+export function formatTileSetId(tileSet: TileSet): string {
   if ("climatologyMonth" in tileSet) return `climatology/${tileSet.climatologyMonth}`;
   return tileSet.date === null ? tileSet.layerId : `${tileSet.layerId}/${tileSet.date}`;
 }
@@ -51,6 +51,21 @@ export function findTile(
     .where("y", "=", y)
     .select(["z", "x", "y", "body"])
     .executeTakeFirst();
+}
+
+/** Reads the same tile of several tile sets in one query. Sets that lack the tile are omitted. */
+export async function listTilesAcrossSets(
+  database: Database,
+  tileSetIds: string[],
+  { z, x, y }: TileCoordinates,
+): Promise<{ tileSetId: string; body: StoredTile["body"] }[]> {
+  if (tileSetIds.length === 0) return [];
+  return database
+    .selectFrom("tiles")
+    .where("tileSetId", "in", tileSetIds)
+    .where(({ and }) => and({ z, x, y }))
+    .select(["tileSetId", "body"])
+    .execute();
 }
 
 export function listTiles(

@@ -26,7 +26,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create table cached_imagery_tiles (
-      id bigint generated always as identity primary key,
+      byte_offset bigint primary key,
       date date not null references imagery_products on delete cascade,
       z smallint not null,
       x smallint not null,
