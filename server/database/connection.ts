@@ -1,4 +1,5 @@
 import { ConfigError } from "@server/config";
+import { describeError } from "@server/describeError";
 import type { Logger } from "@server/logger";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
@@ -9,17 +10,23 @@ const MAX_CONNECTION_COUNT = 8;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEPALIVE_DELAY_MS = 60_000;
 
+export function getConnectionOptions(databaseUrl: string) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+  };
+}
+
 function createPool(databaseUrl: string, logger: Logger): Pool {
   // By default pg parses a date as local midnight, which would shift a data date.
   const typeParsers = new TypeOverrides();
   typeParsers.setTypeParser(types.builtins.DATE, (text) => text);
 
   const pool = new Pool({
-    connectionString: databaseUrl,
+    ...getConnectionOptions(databaseUrl),
     max: MAX_CONNECTION_COUNT,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     types: typeParsers,
   });
 
@@ -33,12 +40,9 @@ function createPool(databaseUrl: string, logger: Logger): Pool {
 }
 
 async function checkConnection(pool: Pool): Promise<void> {
-  await pool.query("select 1").catch((cause: NodeJS.ErrnoException) => {
-    // When every address of a host refuses, Node's AggregateError has a code and no message.
-    const reason = cause.message || cause.code;
+  await pool.query("select 1").catch((error: unknown) => {
     throw new ConfigError(
-      `Cannot connect to PostgreSQL: ${reason}. Check DATABASE_URL and that the server is running.`,
-      { cause },
+      `Cannot connect to PostgreSQL: ${describeError(error)}. Start it, or correct DATABASE_URL.`,
     );
   });
 }

@@ -70,3 +70,17 @@ export function listLastRuns(database: Database): Promise<DailyRun[]> {
     .orderBy("date", "desc")
     .execute();
 }
+
+/** Resolves to the deleted runs. */
+export function deleteRunsBefore(
+  database: Database,
+  layerId: DatedLayerId,
+  date: DataDate,
+): Promise<DailyRun[]> {
+  return database
+    .deleteFrom("dailyRuns")
+    .where("layerId", "=", layerId)
+    .where("date", "<", date)
+    .returningAll()
+    .execute();
+}

@@ -75,3 +75,8 @@ export async function cacheImagery(
       .execute();
   });
 }
+
+/** The deletion cascades to the cached tiles of those days. */
+export async function deleteImageryBefore(database: Database, date: DataDate): Promise<void> {
+  await database.deleteFrom("imageryProducts").where("date", "<", date).execute();
+}
