@@ -1,4 +1,7 @@
+import type { BoundingBox } from "@core/geography";
 import { getCellsPerDegree } from "@core/valueGrid";
+
+export const WORLD_BOX: BoundingBox = [-180, -90, 180, 90];
 
 /** Evenly spaced sample positions. For a grid of cells, these are the cell centres. */
 export interface GridAxis {
@@ -26,24 +29,41 @@ export interface SourceGrid extends GridAxes {
  */
 export type GridFactory = (axes: GridAxes, bandCount: number) => SourceGrid;
 
-/** Returns the cell centres of the value tiles of `zoom`, from 180° W, 90° N. */
-export function getGlobalAxes(zoom: number): GridAxes {
-  const cellsPerDegree = getCellsPerDegree(zoom);
+/** Returns the centres of the cells that cover `box`, from its north-west corner. */
+export function getCellAxes(box: BoundingBox, cellsPerDegree: number): GridAxes {
+  const [west, south, east, north] = box;
   const stepDegrees = 1 / cellsPerDegree;
   return {
     latitude: {
-      firstDegrees: 90 - stepDegrees / 2,
+      firstDegrees: north - stepDegrees / 2,
       stepDegrees: -stepDegrees,
-      sampleCount: 180 * cellsPerDegree,
+      sampleCount: Math.round((north - south) * cellsPerDegree),
     },
     longitude: {
-      firstDegrees: -180 + stepDegrees / 2,
+      firstDegrees: west + stepDegrees / 2,
       stepDegrees,
-      sampleCount: 360 * cellsPerDegree,
+      sampleCount: Math.round((east - west) * cellsPerDegree),
     },
   };
 }
 
+/** Returns the cell centres of the value tiles of `zoom`. */
+export function getGlobalAxes(zoom: number): GridAxes {
+  return getCellAxes(WORLD_BOX, getCellsPerDegree(zoom));
+}
+
 export function getSampleDegrees(axis: GridAxis, sampleIndex: number): number {
   return axis.firstDegrees + sampleIndex * axis.stepDegrees;
+}
+
+/** The slice may extend beyond either end of `axis`. */
+export function sliceAxis(axis: GridAxis, firstIndex: number, sampleCount: number): GridAxis {
+  return { ...axis, firstDegrees: getSampleDegrees(axis, firstIndex), sampleCount };
+}
+
+/** A provider that refuses every chunk yields an empty grid, which must not pass for cloud. */
+export function assertGridHasData({ bands }: SourceGrid): void {
+  if (!bands.every((band) => band.some((value) => !Number.isNaN(value)))) {
+    throw new Error("grid has no valid cell: every chunk is empty or refused (HTTP 403 or 404)");
+  }
 }

@@ -1,8 +1,12 @@
 // What the server needs from its data providers. The entry point passes in an implementation.
 import type { DataDate } from "@core/dataDates";
 import type { BoundingBox } from "@core/geography";
+import type { DatedLayerId } from "@core/layers";
 import type { ImagerySource } from "./imagerySource";
 import type { GridFactory, SourceGrid } from "./sourceGrid";
+
+/** The layers that are built from daily grids. */
+export type GridLayerId = Exclude<DatedLayerId, "truecolor">;
 
 /** A source throws this for a day that the provider has not finished. The run stays `pending`. */
 export class DayNotReleasedError extends Error {
@@ -40,11 +44,7 @@ export interface MonthlySecchiSource {
   readMonth(year: number, month: number, createGrid: GridFactory): Promise<SourceGrid>;
 }
 
-export interface Sources {
-  vis: GridLayerSource;
-  sst: GridLayerSource;
-  chl: GridLayerSource;
-  currents: GridLayerSource;
+export interface Sources extends Record<GridLayerId, GridLayerSource> {
   truecolor: ImagerySource;
   bathy: BathymetrySource;
   climatology: MonthlySecchiSource;

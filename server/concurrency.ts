@@ -1,0 +1,28 @@
+import pLimit from "p-limit";
+
+/**
+ * Maps `items` with at most `concurrency` calls in progress. After a failure it starts no further
+ * call, and rejects only when those in progress have ended: they use grid memory that the caller
+ * releases for reuse.
+ */
+export async function mapConcurrently<Item, Result>(
+  items: Item[],
+  concurrency: number,
+  mapItem: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const limit = pLimit(concurrency);
+  const failure = new AbortController();
+  const calls = items.map((item) =>
+    limit(async () => {
+      failure.signal.throwIfAborted();
+      try {
+        return await mapItem(item);
+      } catch (error) {
+        failure.abort(error);
+        throw error;
+      }
+    }),
+  );
+  await Promise.allSettled(calls);
+  return Promise.all(calls);
+}

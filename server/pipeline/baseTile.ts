@@ -1,0 +1,100 @@
+import type { ValueLayerId } from "@core/layers";
+import type { TileCoordinates } from "@core/tileCoordinates";
+import { encodeValue, VALUE_ENCODINGS, type ValueEncoding } from "@core/valueEncoding";
+import { TILE_SIZE } from "@core/valueGrid";
+import { createValueTile, packCellFlags, writeCellCode, type ValueTile } from "@core/valueTile";
+import { getGlobalAxes, sliceAxis, type SourceGrid } from "@server/sources/sourceGrid";
+import { dilateValues, DILATION_RADIUS } from "./dilation";
+import { isLandCell, type LandMask } from "./landMask";
+import { mergeGrid } from "./mergeGrid";
+
+interface LayerRules {
+  isDilated: boolean;
+  /** The source covers land too, with values of zero or less where it is above sea level. */
+  isLandRemoved: boolean;
+}
+
+const LAYER_RULES: Record<ValueLayerId, LayerRules> = {
+  vis: { isDilated: true, isLandRemoved: false },
+  sst: { isDilated: true, isLandRemoved: false },
+  chl: { isDilated: true, isLandRemoved: false },
+  currents: { isDilated: false, isLandRemoved: false },
+  bathy: { isDilated: false, isLandRemoved: true },
+};
+
+const OBSERVED_FLAGS = packCellFlags(0, false);
+const DILATED_FLAGS = packCellFlags(0, true);
+
+export interface BaseTileInput {
+  layerId: ValueLayerId;
+  /** In order of precedence. */
+  grids: SourceGrid[];
+  landMask: LandMask;
+}
+
+function createTileGrid({ z, x, y }: TileCoordinates, margin: number, bandCount: number) {
+  const { latitude, longitude } = getGlobalAxes(z);
+  const size = TILE_SIZE + 2 * margin;
+  return {
+    latitude: sliceAxis(latitude, y * TILE_SIZE - margin, size),
+    longitude: sliceAxis(longitude, x * TILE_SIZE - margin, size),
+    bands: Array.from({ length: bandCount }, () => new Float32Array(size * size).fill(NaN)),
+  };
+}
+
+/** The mask also removes land below sea level, such as a polder. */
+function removeLand(depths: Float32Array, isLand: (column: number, row: number) => boolean): void {
+  for (let row = 0; row < TILE_SIZE; row++) {
+    for (let column = 0; column < TILE_SIZE; column++) {
+      const cellIndex = row * TILE_SIZE + column;
+      if (depths[cellIndex] <= 0 || isLand(column, row)) depths[cellIndex] = NaN;
+    }
+  }
+}
+
+/** Writes the valid cells of `values`, which surrounds the tile with `margin` cells. */
+function writeValues(
+  tile: ValueTile,
+  bandIndex: number,
+  encoding: ValueEncoding,
+  { values, margin, cellFlags }: { values: Float32Array; margin: number; cellFlags: number },
+): void {
+  const band = tile.bands[bandIndex];
+  for (let row = 0; row < TILE_SIZE; row++) {
+    const rowOffset = (row + margin) * (TILE_SIZE + 2 * margin) + margin;
+    for (let column = 0; column < TILE_SIZE; column++) {
+      const value = values[rowOffset + column];
+      if (Number.isNaN(value)) continue;
+
+      const cellIndex = row * TILE_SIZE + column;
+      writeCellCode(band, cellIndex, encodeValue(encoding, value));
+      tile.flags[cellIndex] = cellFlags;
+    }
+  }
+}
+
+/** Builds a tile of the layer's `maxZoom`: resamples, merges, dilates and encodes its cells. */
+export function buildBaseTile(input: BaseTileInput, coordinates: TileCoordinates): ValueTile {
+  const { isDilated, isLandRemoved } = LAYER_RULES[input.layerId];
+  const encoding = VALUE_ENCODINGS[input.layerId];
+  const { z, x, y } = coordinates;
+  const isLand = (column: number, row: number) =>
+    isLandCell(input.landMask, z, x * TILE_SIZE + column, y * TILE_SIZE + row);
+
+  const margin = isDilated ? DILATION_RADIUS : 0;
+  const tileGrid = createTileGrid(coordinates, margin, encoding.bandCount);
+  for (const grid of input.grids) mergeGrid(tileGrid, grid);
+
+  const tile = createValueTile(encoding.bandCount);
+  tileGrid.bands.forEach((observedValues, bandIndex) => {
+    if (isLandRemoved) removeLand(observedValues, isLand);
+    const observedCells = { values: observedValues, margin, cellFlags: OBSERVED_FLAGS };
+    writeValues(tile, bandIndex, encoding, observedCells);
+
+    if (isDilated) {
+      const values = dilateValues(observedValues, TILE_SIZE, isLand);
+      writeValues(tile, bandIndex, encoding, { values, margin: 0, cellFlags: DILATED_FLAGS });
+    }
+  });
+  return tile;
+}

@@ -1,0 +1,71 @@
+// The tasks that run in the worker threads.
+import { gunzipSync, gzipSync } from "node:zlib";
+import { listChildTiles, type TileCoordinates } from "@core/tileCoordinates";
+import { TILE_CELL_COUNT } from "@core/valueGrid";
+import { parseValueTile, type ValueTile } from "@core/valueTile";
+import type { StoredTile } from "@server/database/schema";
+import { buildBaseTile, type BaseTileInput } from "./baseTile";
+import { carryForward } from "./carryForward";
+import { buildParentTile } from "./parentTile";
+
+const GZIP_LEVEL = 3;
+const ZERO_PLANE = Buffer.alloc(TILE_CELL_COUNT);
+
+type TileBody = StoredTile["body"];
+
+export interface PreviousDay {
+  elapsedDays: number;
+  /** Tiles of `maxZoom`. */
+  tiles: StoredTile[];
+}
+
+export interface PyramidTask extends BaseTileInput {
+  root: TileCoordinates;
+  maxZoom: number;
+  previousDay?: PreviousDay;
+}
+
+function compressTile(tile: ValueTile | null): TileBody {
+  return tile && gzipSync(tile.payload, { level: GZIP_LEVEL });
+}
+
+function decompressTile(body: TileBody): ValueTile | null {
+  return body && parseValueTile(gunzipSync(body));
+}
+
+function isEmptyTile({ bands: [band] }: ValueTile): boolean {
+  return ZERO_PLANE.equals(band.lowBytes) && ZERO_PLANE.equals(band.highBytes);
+}
+
+function buildFilledBaseTile(task: PyramidTask, coordinates: TileCoordinates): ValueTile | null {
+  const tile = buildBaseTile(task, coordinates);
+  if (task.previousDay) {
+    const { tiles, elapsedDays } = task.previousDay;
+    const storedTile = tiles.find(({ x, y }) => x === coordinates.x && y === coordinates.y);
+    const previousTile = storedTile && decompressTile(storedTile.body);
+    if (previousTile) carryForward(tile, previousTile, elapsedDays);
+  }
+  return isEmptyTile(tile) ? null : tile;
+}
+
+/** Builds `root` and all its descendants down to `maxZoom`. `root` is the last in the result. */
+export function buildPyramid(task: PyramidTask): StoredTile[] {
+  const storedTiles: StoredTile[] = [];
+
+  function buildTile(coordinates: TileCoordinates): ValueTile | null {
+    const tile =
+      coordinates.z === task.maxZoom
+        ? buildFilledBaseTile(task, coordinates)
+        : buildParentTile(listChildTiles(coordinates).map(buildTile));
+    storedTiles.push({ ...coordinates, body: compressTile(tile) });
+    return tile;
+  }
+
+  buildTile(task.root);
+  return storedTiles;
+}
+
+/** `childBodies` is in the order of `listChildTiles`. */
+export function buildParentBody(childBodies: TileBody[]): TileBody {
+  return compressTile(buildParentTile(childBodies.map(decompressTile)));
+}
