@@ -1,12 +1,13 @@
 import { addDays, type DataDate } from "@core/dataDates";
 import { getMercatorTileRange } from "@core/mercatorGrid";
 import { listTilesInRange, type TileCoordinates } from "@core/tileCoordinates";
+import { mapConcurrently } from "@server/concurrency";
 import { saveImageryProduct } from "@server/database/imagery";
 import type { Database, StoredTile } from "@server/database/schema";
 import type { ImagerySource } from "@server/sources/imagerySource";
+import { WORLD_BOX } from "@server/sources/sourceGrid";
 import { DayNotReleasedError } from "@server/sources/sources";
 import { range } from "es-toolkit";
-import pLimit from "p-limit";
 
 /** A run stores the tiles up to this zoom. The HTTP server fetches the others on demand. */
 export const MAX_PREFETCHED_ZOOM = 3;
@@ -28,7 +29,7 @@ function getReleaseTime(date: DataDate): Date {
 
 function listTilesBelowRoot(maxZoom: number): TileCoordinates[] {
   return range(1, maxZoom + 1).flatMap((zoom) =>
-    listTilesInRange(getMercatorTileRange([-180, -90, 180, 90], zoom)),
+    listTilesInRange(getMercatorTileRange(WORLD_BOX, zoom)),
   );
 }
 
@@ -47,11 +48,8 @@ async function fetchProductTiles(
     return { z, x, y, body };
   }
 
-  const limitConcurrency = pLimit(REQUEST_CONCURRENCY);
-  const requests = listTilesBelowRoot(Math.min(MAX_PREFETCHED_ZOOM, source.maxZoom)).map((tile) =>
-    limitConcurrency(fetchRequiredTile, tile),
-  );
-  const tiles = await Promise.all(requests).finally(limitConcurrency.clearQueue);
+  const coordinates = listTilesBelowRoot(Math.min(MAX_PREFETCHED_ZOOM, source.maxZoom));
+  const tiles = await mapConcurrently(coordinates, REQUEST_CONCURRENCY, fetchRequiredTile);
   return [{ ...ROOT_TILE, body: rootBody }, ...tiles];
 }
 

@@ -1,5 +1,6 @@
 import { DATED_LAYER_IDS, type LayerId } from "@core/layers";
 import { getLayerTileRange, getTileContentType, type TileKey } from "@core/tileKey";
+import { WORLD_BOX } from "@server/sources/sourceGrid";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import type { RoutePlugin } from "../dependencies";
@@ -38,7 +39,7 @@ function createResponseSchemas(layerIds: LayerId[]) {
 function findRangeViolation(key: TileKey, maxZoom: number): string | undefined {
   if (key.z > maxZoom) return `z must be at most ${maxZoom} for layer ${key.layerId}`;
 
-  const { columnCount, rowCount } = getLayerTileRange(key.layerId, [-180, -90, 180, 90], key.z);
+  const { columnCount, rowCount } = getLayerTileRange(key.layerId, WORLD_BOX, key.z);
   if (key.x >= columnCount) return `x must be less than ${columnCount} at zoom ${key.z}`;
   if (key.y >= rowCount) return `y must be less than ${rowCount} at zoom ${key.z}`;
   return undefined;
