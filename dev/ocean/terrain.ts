@@ -1,0 +1,70 @@
+import { join } from "node:path";
+import { readLandMask, type LandMask } from "@server/pipeline/landMask";
+import sharp from "sharp";
+import { buildAridity } from "./aridity";
+import { buildLandFraction, buildShoreMask } from "./coast";
+import { createNoiseField, type NoiseTextures } from "./noise";
+import {
+  blurRaster,
+  createRaster,
+  FINE_NODES_PER_DEGREE,
+  sampleRaster,
+  type Field,
+  type Raster,
+} from "./raster";
+
+// The encoding of this file is described in data/README.md.
+const ETOPO_PATH = join(import.meta.dirname, "data/etopo5.png");
+const SEA_LEVEL_CODE = 1000;
+const CODES_PER_ROOT_METRE = 5;
+
+/** ETOPO5 has land in many bays of the basemap. They get this square root of a depth in metres. */
+const MIN_ROOT_DEPTH = 1.6;
+
+export interface Terrain {
+  landMask: LandMask;
+  shoreMask: LandMask;
+  aridity: Raster;
+  landFraction: Raster;
+  /** The square root of the depth in metres, negated on land. It interpolates shelves well. */
+  rootDepth: Raster;
+}
+
+async function loadRootDepth(): Promise<Raster> {
+  const bytes = await sharp(ETOPO_PATH).toColourspace("grey16").raw({ depth: "ushort" }).toBuffer();
+  const codes = new Uint16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
+  const raster = createRaster(FINE_NODES_PER_DEGREE);
+  const { columnCount, rowCount, values } = raster;
+  const imageWidth = columnCount - 1;
+  for (let row = 0; row < rowCount; row += 1) {
+    for (let column = 0; column < columnCount; column += 1) {
+      // The image starts at the prime meridian.
+      const code = codes[row * imageWidth + ((column + imageWidth / 2) % imageWidth)];
+      values[row * columnCount + column] = (SEA_LEVEL_CODE - code) / CODES_PER_ROOT_METRE;
+    }
+  }
+  // ETOPO5 has single-cell spikes, and terraces from the contour maps that it was digitised from.
+  return blurRaster(raster, 1);
+}
+
+export async function loadTerrain(): Promise<Terrain> {
+  const landMask = readLandMask();
+  return {
+    landMask,
+    shoreMask: buildShoreMask(landMask),
+    aridity: buildAridity(),
+    landFraction: buildLandFraction(landMask),
+    rootDepth: await loadRootDepth(),
+  };
+}
+
+/** The depth in metres. It shoals toward the basemap's coastline and has relief finer than ETOPO5. */
+export function createDepthField(terrain: Terrain, noise: NoiseTextures): Field {
+  const getRoughness = createNoiseField(noise.fractal, [{ repeatCount: 13, amplitude: 0.05 }]);
+  return (lat, lon) => {
+    const waterFraction = 1 - sampleRaster(terrain.landFraction, lat, lon);
+    const scale = waterFraction * waterFraction * (1 + getRoughness(lat, lon));
+    const rootDepth = Math.max(sampleRaster(terrain.rootDepth, lat, lon) * scale, MIN_ROOT_DEPTH);
+    return rootDepth * rootDepth;
+  };
+}
