@@ -1,4 +1,4 @@
-/** A fault in the developer's setup. The message is one line that states the fix. */
+/** An error whose one-line message is all that a developer needs. It is printed without a stack. */
 export class SetupError extends Error {
   override name = "SetupError";
 }
