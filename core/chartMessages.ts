@@ -23,7 +23,10 @@ const requestedTileSchema = z.discriminatedUnion("layerId", [
 export type RequestedTile = z.infer<typeof requestedTileSchema>;
 
 export const pageMessageSchema = z.discriminatedUnion("type", [
-  /** Sent after every load. The app answers with its whole state. */
+  /**
+   * Sent after every load. The app answers with its whole state. The page stays transparent until
+   * it has received `setTheme` and `setCamera`.
+   */
   z.object({ type: z.literal("pageReady") }),
   /** The page can no longer draw and must be reloaded. */
   z.object({ type: z.literal("pageFailed"), reason: z.string() }),
@@ -42,6 +45,11 @@ export const pageMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("sitePress"), siteId: z.string() }),
   z.object({ type: z.literal("requestTile"), requestId: z.int(), tile: requestedTileSchema }),
   z.object({ type: z.literal("cancelTileRequest"), requestId: z.int() }),
+  /**
+   * The bytes of `tile` did not decode, and the app drops its cached copy. The page then repeats
+   * its request once. `tile` is the ancestor if the app substituted one.
+   */
+  z.object({ type: z.literal("tileRejected"), tile: tileKeySchema }),
 ]);
 
 /** A message from the page to the app. */
@@ -58,6 +66,11 @@ export type TileResponse =
   /** The tile is neither cached nor downloadable. The page hatches it in the active overlay. */
   | { status: "unavailable" };
 
+export interface ContourLevel {
+  visibilityM: number;
+  label: string;
+}
+
 export interface ChartLayers {
   /** `date` is null when no day is available, and the whole overlay is then hatched. */
   overlay: { layerId: DatedLayerId; date: DataDate | null; maxZoom: number } | null;
@@ -65,7 +78,7 @@ export interface ChartLayers {
   contours: {
     date: DataDate;
     maxZoom: number;
-    levels: { visibilityM: number; label: string }[];
+    levels: ContourLevel[];
   } | null;
   /** The 3D seabed uses these tiles also when `isShaded` is false. */
   bathymetry: { maxZoom: number; isShaded: boolean } | null;

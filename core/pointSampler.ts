@@ -67,7 +67,7 @@ function getRecentValues(datedCell?: DatedCell, requestedDate?: DataDate): Obser
   return { values: cell.values, observation: { date, quality: getCellQuality(cell) } };
 }
 
-function getFlowDirectionDeg([eastwardMs, northwardMs]: number[]): number {
+export function getFlowDirectionDeg([eastwardMs, northwardMs]: number[]): number {
   const directionDeg = convertRadiansToDegrees(Math.atan2(eastwardMs, northwardMs));
   return wrapToModulus(Math.round(directionDeg), 360);
 }

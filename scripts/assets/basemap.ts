@@ -5,7 +5,7 @@ import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import type { Feature } from "geojson";
 import GeoJSONVT from "geojson-vt";
 import { S2PMTilesWriter, TileType, type Writer } from "s2-pmtiles";
-import { loadLandPolygons } from "./landPolygons";
+import { loadLandPolygons, roundRingCorners } from "./landPolygons";
 import { listTowns, selectTownsForZoom } from "./towns";
 
 /** MapLibre's own precision, which is 38 m at the highest basemap zoom. */
@@ -38,7 +38,7 @@ function createChunkWriter(chunks: Uint8Array[]): Writer {
 
 /** Returns a PMTiles archive. Tiles of open ocean are omitted. */
 export async function buildBasemap(): Promise<Uint8Array> {
-  const landPolygons = loadLandPolygons();
+  const landPolygons = loadLandPolygons().map((polygon) => polygon.map(roundRingCorners));
   const towns = listTowns(landPolygons);
   const landIndex = createTileIndex([
     {

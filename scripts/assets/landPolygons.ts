@@ -37,7 +37,5 @@ export function roundRingCorners(ring: Ring): Ring {
 }
 
 export function loadLandPolygons(): LandPolygon[] {
-  return loadCoastlines()
-    .geometries.flatMap((multiPolygon) => multiPolygon.coordinates)
-    .map((polygon) => polygon.map(roundRingCorners));
+  return loadCoastlines().geometries.flatMap((multiPolygon) => multiPolygon.coordinates);
 }

@@ -1,0 +1,111 @@
+// Contours, currents and hatching are built for the tiles under the whole view. As vector tiles
+// they would need data at another zoom and far off screen, and their lines would be cut at edges.
+import { BASEMAP_MAX_ZOOM } from "@core/basemap";
+import type { ChartLayers } from "@core/chartMessages";
+import { getMercatorTileRange } from "@core/mercatorGrid";
+import { clampToRange } from "@core/numbers";
+import { listTilesInRange, type TileRange } from "@core/tileCoordinates";
+import { getLayerTileRange, getTileBounds, getTileZoom } from "@core/tileKey";
+import type { Feature } from "geojson";
+import { getCurrentSymbol, updateChartState, type ChartState } from "../chartState";
+import { createBoxFeature } from "../geojson";
+import { createRangeGrid } from "../sampleGrid";
+import { isAvailable, runFieldJob, tileStore, type JobArea } from "../tiles/tileLoading";
+import { tileWorker } from "../tiles/tileWorker";
+import type { ChartView } from "./chartView";
+import { createLatestTask } from "./latestTask";
+
+/** `revision` is not read; a change of it makes the task run again. */
+interface FeatureInput<Layer> {
+  layer: NonNullable<Layer>;
+  range: TileRange;
+  revision: number | undefined;
+}
+type HatchInput = FeatureInput<ChartLayers["overlay"]>;
+type ContourInput = FeatureInput<ChartLayers["contours"]> & { basemapRange: TileRange };
+type CurrentInput = HatchInput & { symbol: "particles" | "arrows" };
+
+const CONTOUR_SAMPLES_PER_TILE = 80;
+const CURRENT_SAMPLES_PER_TILE = 30;
+
+function createJobArea(range: TileRange, samplesPerTile: number, signal: AbortSignal): JobArea {
+  return { grid: createRangeGrid(range, samplesPerTile), chartZoom: range.z - 1, signal };
+}
+
+async function loadContours({ layer, range, basemapRange }: ContourInput, signal: AbortSignal) {
+  const basemapKeys = listTilesInRange(basemapRange).map((tile) => ({
+    ...tile,
+    layerId: "basemap" as const,
+  }));
+  const basemapTiles = (await tileStore.loadTiles(basemapKeys, signal)).filter(isAvailable);
+  return runFieldJob(
+    { ...layer, layerId: "vis" },
+    createJobArea(range, CONTOUR_SAMPLES_PER_TILE, signal),
+    (request) => tileWorker.buildContours(request, layer.levels, basemapTiles),
+  );
+}
+
+function loadCurrents({ layer, range, symbol }: CurrentInput, signal: AbortSignal) {
+  return runFieldJob(
+    { ...layer, layerId: "currents" },
+    createJobArea(range, CURRENT_SAMPLES_PER_TILE, signal),
+    (request) =>
+      symbol === "arrows" ? tileWorker.buildArrows(request) : tileWorker.buildStreamlines(request),
+  );
+}
+
+async function loadHatching({ layer: { layerId, date }, range }: HatchInput, signal: AbortSignal) {
+  if (date === null) return [createBoxFeature([-180, -90, 180, 90])];
+
+  const keys = listTilesInRange(range).map((tile) => ({ ...tile, layerId, date }));
+  const tiles = await tileStore.loadTiles(keys, signal);
+  return tiles
+    .filter((tile) => !isAvailable(tile))
+    .map(({ key }) => createBoxFeature(getTileBounds(key)));
+}
+
+/** A null input clears the features. */
+function createFeatureTask<Input>(
+  stateKey: "contourFeatures" | "currentFeatures" | "hatchFeatures",
+  loadFeatures: (input: Input, signal: AbortSignal) => Promise<Feature[] | null>,
+) {
+  return createLatestTask(
+    async (input: Input | null, signal) => (input === null ? null : loadFeatures(input, signal)),
+    (features) => updateChartState({ [stateKey]: features ?? [] }),
+  );
+}
+
+const updateContours = createFeatureTask("contourFeatures", loadContours);
+const updateCurrents = createFeatureTask("currentFeatures", loadCurrents);
+const updateHatching = createFeatureTask("hatchFeatures", loadHatching);
+
+export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartView): void {
+  const { overlay, contours } = state.layers;
+  const revisions = state.layerRevisions;
+  const symbol = getCurrentSymbol(state);
+  const range = getMercatorTileRange(bounds, Math.round(camera.zoom) + 1);
+  const basemapRange = getMercatorTileRange(
+    bounds,
+    clampToRange(Math.floor(camera.zoom), 0, BASEMAP_MAX_ZOOM),
+  );
+
+  void updateContours(
+    contours && { layer: contours, range, basemapRange, revision: revisions.vis },
+  );
+  void updateCurrents(
+    overlay?.date && symbol
+      ? { layer: overlay, range, symbol, revision: revisions.currents }
+      : null,
+  );
+  void updateHatching(
+    overlay && {
+      layer: overlay,
+      range: getLayerTileRange(
+        overlay.layerId,
+        bounds,
+        getTileZoom({ id: overlay.layerId, maxZoom: overlay.maxZoom }, camera.zoom),
+      ),
+      revision: revisions[overlay.layerId],
+    },
+  );
+}

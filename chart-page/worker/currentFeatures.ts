@@ -1,0 +1,57 @@
+import { getFlowDirectionDeg } from "@core/pointSampler";
+import { range } from "es-toolkit";
+import type { Feature } from "geojson";
+import { createLineFeature, createPointFeature } from "../geojson";
+import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
+import type { GridPoint } from "./contours";
+import { interpolateVelocity, traceStreamline } from "./flowField";
+import type { CellGrid } from "./resampling";
+
+const STREAMLINE_SPACING_SAMPLES = 3;
+const ARROW_SPACING_SAMPLES = 5;
+const MIN_STREAMLINE_VERTEX_COUNT = 4;
+
+function listLatticePoints({ columnCount, rowCount }: SampleGrid, spacing: number): GridPoint[] {
+  return range(0, rowCount, spacing).flatMap((row) =>
+    range(0, columnCount, spacing).map((column): GridPoint => [column, row]),
+  );
+}
+
+/**
+ * Returns three pseudo-random fractions that depend only on the point's position in the world, so
+ * the particles keep their paths when the view moves.
+ */
+function hashPoint({ firstX, firstY, spacing }: SampleGrid, [column, row]: GridPoint): number[] {
+  const worldColumn = Math.floor(firstX / spacing) + column;
+  const worldRow = Math.floor(firstY / spacing) + row;
+  return [1, 2, 3].map(
+    (seed) => Math.abs(Math.sin(worldColumn * 12.9898 + worldRow * 78.233 + seed) * 43758.5453) % 1,
+  );
+}
+
+/** Returns the particles' paths. `phase`, from 0 to 1, staggers their start times. */
+export function buildStreamlineFeatures(cells: CellGrid, grid: SampleGrid): Feature[] {
+  return listLatticePoints(grid, STREAMLINE_SPACING_SAMPLES).flatMap(([column, row]) => {
+    const [columnJitter, rowJitter, phase] = hashPoint(grid, [column, row]);
+    const points = traceStreamline(cells, [
+      column + columnJitter * STREAMLINE_SPACING_SAMPLES,
+      row + rowJitter * STREAMLINE_SPACING_SAMPLES,
+    ]);
+    if (points.length < MIN_STREAMLINE_VERTEX_COUNT) return [];
+    return createLineFeature(
+      points.map((point) => getSampleCoordinates(grid, ...point)),
+      { phase },
+    );
+  });
+}
+
+export function buildArrowFeatures(cells: CellGrid, grid: SampleGrid): Feature[] {
+  return listLatticePoints(grid, ARROW_SPACING_SAMPLES).flatMap((point) => {
+    const velocity = interpolateVelocity(cells, point);
+    if (!velocity) return [];
+    return createPointFeature(getSampleCoordinates(grid, ...point), {
+      directionDeg: getFlowDirectionDeg(velocity),
+      speedMs: Math.hypot(...velocity),
+    });
+  });
+}

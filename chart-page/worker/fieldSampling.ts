@@ -1,0 +1,65 @@
+import { getValueGridSize, TILE_SIZE } from "@core/valueGrid";
+import { getCellOffset, getCellsPerSample, type CellWindow } from "../cellWindow";
+import type { FieldRequest } from "../tiles/tileTypes";
+import { resampleGrid, type CellGrid, type SampledField } from "./resampling";
+import { getTileCells } from "./tileCells";
+
+/** A window that crosses 180° overlaps the copy of the world to the west or east. */
+const WORLD_COPY_INDICES = [-1, 0, 1];
+
+/** Copies the part of `source` that overlaps `target` when its corner is at `left`, `top`. */
+function copyCells(source: CellGrid, target: CellGrid, left: number, top: number): void {
+  const firstColumn = Math.max(left, 0);
+  const columnCount = Math.min(left + source.columnCount, target.columnCount) - firstColumn;
+  const endRow = Math.min(top + source.rowCount, target.rowCount);
+  if (columnCount <= 0) return;
+
+  source.planes.forEach((plane, planeIndex) => {
+    for (let row = Math.max(top, 0); row < endRow; row += 1) {
+      const start = (row - top) * source.columnCount + firstColumn - left;
+      target.planes[planeIndex].set(
+        plane.subarray(start, start + columnCount),
+        row * target.columnCount + firstColumn,
+      );
+    }
+  });
+}
+
+function assembleWindow(window: CellWindow, tiles: FieldRequest["tiles"]): CellGrid {
+  const { columnCount, rowCount } = window;
+  const planes = getTileCells(tiles[0]).planes.map(() =>
+    new Float32Array(columnCount * rowCount).fill(NaN),
+  );
+  const cells = { columnCount, rowCount, planes };
+  const worldTileCount = getValueGridSize(window.zoom).columnCount;
+  for (const tile of tiles) {
+    for (const copyIndex of WORLD_COPY_INDICES) {
+      const left = (tile.key.x + copyIndex * worldTileCount) * TILE_SIZE - window.firstColumn;
+      copyCells(getTileCells(tile), cells, left, tile.key.y * TILE_SIZE - window.firstRow);
+    }
+  }
+  return cells;
+}
+
+/**
+ * Reprojects value tiles to the request's Web Mercator grid. Detail smaller than
+ * `smoothingSampleCount` samples is averaged out.
+ */
+export function sampleField(
+  { grid, window, tiles }: FieldRequest,
+  smoothingSampleCount = 1,
+): SampledField {
+  const columnOffsets = Array.from(
+    { length: grid.columnCount },
+    (_, column) => getCellOffset(grid, window.zoom, column, 0).x - window.firstColumn,
+  );
+  const rowOffsets = Array.from(
+    { length: grid.rowCount },
+    (_, row) => getCellOffset(grid, window.zoom, 0, row).y - window.firstRow,
+  );
+  const kernelScale = Math.max(
+    Math.round(getCellsPerSample(grid, window.zoom) * smoothingSampleCount),
+    1,
+  );
+  return resampleGrid(assembleWindow(window, tiles), columnOffsets, rowOffsets, kernelScale);
+}

@@ -1,0 +1,4 @@
+import { expose } from "comlink";
+import { tileJobs } from "./tileJobs";
+
+expose(tileJobs);

@@ -1,0 +1,73 @@
+// The functions that the page calls in its tile worker.
+import type { ContourLevel } from "@core/chartMessages";
+import type { ColorRamp } from "@core/colorRamps";
+import type { TileCoordinates } from "@core/tileCoordinates";
+import { transfer } from "comlink";
+import type { AvailableTile, FieldRequest, ValueTileKey } from "../tiles/tileTypes";
+import { colorSamples, type ColorInput, type Pixels } from "./coloring";
+import { buildContourFeatures } from "./contourFeatures";
+import { buildArrowFeatures, buildStreamlineFeatures } from "./currentFeatures";
+import { sampleField } from "./fieldSampling";
+import { createLandTest } from "./landTest";
+import { encodeTerrain, shadeSeabed } from "./seabed";
+import { getTileCells } from "./tileCells";
+import { getValueSpread } from "./valueSpread";
+
+const CONTOUR_SMOOTHING_SAMPLES = 1.5;
+
+function transferPixels(pixels: Pixels): Pixels {
+  return transfer(pixels, [pixels.buffer]);
+}
+
+function sampleValues(request: FieldRequest): Float32Array {
+  return sampleField(request).planes[0];
+}
+
+function sampleColorInput(request: FieldRequest): ColorInput {
+  const { planes, validity } = sampleField(request);
+  if (request.tiles[0].key.layerId !== "currents")
+    return { values: planes[0], ageDays: planes[1], validity };
+
+  const [eastwardMs, northwardMs, ageDays] = planes;
+  const speedsMs = eastwardMs.map((value, index) =>
+    Math.sqrt(value ** 2 + northwardMs[index] ** 2),
+  );
+  return { values: speedsMs, ageDays, validity };
+}
+
+export const tileJobs = {
+  /** Decodes the tile into the worker's cache, and throws if it is corrupt. */
+  decodeTile: (tile: AvailableTile<ValueTileKey>) => void getTileCells(tile),
+
+  renderColors: (request: FieldRequest, ramp: ColorRamp) =>
+    transferPixels(colorSamples(sampleColorInput(request), ramp)),
+
+  renderHillshade: (request: FieldRequest) =>
+    transferPixels(shadeSeabed(sampleValues(request), request.grid)),
+
+  /** Returns null if a depth is unknown, because any substitute would draw a false cliff. */
+  renderTerrain(request: FieldRequest) {
+    const depthsM = sampleValues(request);
+    return depthsM.includes(NaN) ? null : transferPixels(encodeTerrain(depthsM));
+  },
+
+  buildContours(
+    request: FieldRequest,
+    levels: ContourLevel[],
+    basemapTiles: AvailableTile<TileCoordinates>[],
+  ) {
+    const field = sampleField(request, CONTOUR_SMOOTHING_SAMPLES);
+    return buildContourFeatures(field, request.grid, levels, createLandTest(basemapTiles));
+  },
+
+  buildStreamlines: (request: FieldRequest) =>
+    buildStreamlineFeatures(sampleField(request), request.grid),
+
+  buildArrows: (request: FieldRequest) => buildArrowFeatures(sampleField(request), request.grid),
+
+  measureSpread: (request: FieldRequest) => getValueSpread(sampleValues(request)),
+
+  answerPing: () => true,
+};
+
+export type TileJobs = typeof tileJobs;
