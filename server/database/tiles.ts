@@ -1,6 +1,8 @@
 import type { TileCoordinates } from "@core/tileCoordinates";
 import type { TileKey } from "@core/tileKey";
+import type { ByteRange } from "@server/seekableGzip";
 import { chunk } from "es-toolkit";
+import { sql } from "kysely";
 import type { Database, StoredTile } from "./schema";
 
 /** About 5 MB of value tiles per statement. */
@@ -9,7 +11,12 @@ const INSERT_BATCH_SIZE = 64;
 /** One tile pyramid: a layer's day, the bathymetry (`date` null), or a climatology month (1-12). */
 export type TileSet = Pick<TileKey, "layerId" | "date"> | { climatologyMonth: number };
 
-export function formatTileSetId(tileSet: TileSet): string {
+export interface TileAddress {
+  tileSet: TileSet;
+  tile: TileCoordinates;
+}
+
+function formatTileSetId(tileSet: TileSet): string {
   if ("climatologyMonth" in tileSet) return `climatology/${tileSet.climatologyMonth}`;
   return tileSet.date === null ? tileSet.layerId : `${tileSet.layerId}/${tileSet.date}`;
 }
@@ -53,19 +60,30 @@ export function findTile(
     .executeTakeFirst();
 }
 
-/** Reads the same tile of several tile sets in one query. Sets that lack the tile are omitted. */
-export async function listTilesAcrossSets(
+/**
+ * Reads a part of each tile's body in one query. The result is in the order of `requests`, with null
+ * for a tile that is missing or has no data.
+ */
+export async function readTileRanges(
   database: Database,
-  tileSetIds: string[],
-  { z, x, y }: TileCoordinates,
-): Promise<{ tileSetId: string; body: StoredTile["body"] }[]> {
-  if (tileSetIds.length === 0) return [];
-  return database
-    .selectFrom("tiles")
-    .where("tileSetId", "in", tileSetIds)
-    .where(({ and }) => and({ z, x, y }))
-    .select(["tileSetId", "body"])
-    .execute();
+  requests: (TileAddress & ByteRange)[],
+): Promise<(Buffer | null)[]> {
+  const { rows } = await sql<{ bytes: Buffer | null }>`
+    select (
+      select substring(body from request.byte_offset + 1 for request.byte_length) from tiles
+      where (tile_set_id, z, x, y) = (request.tile_set_id, request.z, request.x, request.y)
+    ) as bytes
+    from unnest(
+      ${requests.map(({ tileSet }) => formatTileSetId(tileSet))}::text[],
+      ${requests.map(({ tile }) => tile.z)}::smallint[],
+      ${requests.map(({ tile }) => tile.x)}::smallint[],
+      ${requests.map(({ tile }) => tile.y)}::smallint[],
+      ${requests.map(({ offset }) => offset)}::integer[],
+      ${requests.map(({ length }) => length)}::integer[]
+    ) with ordinality as request (tile_set_id, z, x, y, byte_offset, byte_length, request_number)
+    order by request_number
+  `.execute(database);
+  return rows.map(({ bytes }) => bytes);
 }
 
 export function listTiles(

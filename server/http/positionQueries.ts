@@ -7,56 +7,52 @@ import {
 } from "@core/apiSchemas";
 import { addDays, getUtcDate, listDates, type DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
-import type { ValueLayerId } from "@core/layers";
-import { buildHistoryDay, buildPointSample, type DatedCell } from "@core/pointSampler";
+import { valueLayerIdSchema, type ValueLayerId } from "@core/layers";
+import { buildHistoryDay, buildPointSample, type PointCells } from "@core/pointSampler";
 import { locateCell } from "@core/valueGrid";
 import { estimateVisibilityM } from "@core/visibility";
+import { readCells, type CellRequest } from "@server/database/cells";
 import { findLatestDates } from "@server/database/dailyRuns";
 import type { Database } from "@server/database/schema";
 import type { Sources } from "@server/sources/sources";
-import { compact, range } from "es-toolkit";
-import type { CellReader } from "./cellReader";
+import { chunk, compact, range } from "es-toolkit";
+
+const DAILY_VALUE_LAYER_IDS = valueLayerIdSchema.exclude(["bathy"]).options;
 
 interface QueryContext {
   database: Database;
   sources: Sources;
-  readCells: CellReader;
 }
 
-function readLayerCells(
-  { sources, readCells }: QueryContext,
-  layerId: ValueLayerId,
-  dates: (DataDate | null)[],
+function createCellRequest(
+  sources: Sources,
   position: Position,
-) {
-  const tileSets = dates.map((date) => ({ layerId, date }));
-  return readCells(layerId, tileSets, locateCell(position, sources[layerId].maxZoom));
+  tileSet: { layerId: ValueLayerId; date: DataDate | null },
+): CellRequest {
+  const { layerId } = tileSet;
+  return { layerId, tileSet, ...locateCell(position, sources[layerId].maxZoom) };
 }
 
 export async function queryPoint(
-  context: QueryContext,
+  { database, sources }: QueryContext,
   position: Position,
-  date?: DataDate,
+  requestedDate?: DataDate,
 ): Promise<PointSample> {
-  const tileDates = await findLatestDates(context.database, date);
+  const latestDates = await findLatestDates(database, requestedDate);
+  const publishedDays = DAILY_VALUE_LAYER_IDS.flatMap((layerId) => {
+    const date = latestDates[layerId];
+    return date ? [{ layerId, date }] : [];
+  });
 
-  async function readDatedCell(
-    layerId: Exclude<ValueLayerId, "bathy">,
-  ): Promise<DatedCell | undefined> {
-    const tileDate = tileDates[layerId];
-    if (!tileDate) return undefined;
-    const [cell] = await readLayerCells(context, layerId, [tileDate], position);
-    return { tileDate, cell };
-  }
-
-  const [vis, sst, chl, currents, [bathy]] = await Promise.all([
-    readDatedCell("vis"),
-    readDatedCell("sst"),
-    readDatedCell("chl"),
-    readDatedCell("currents"),
-    readLayerCells(context, "bathy", [null], position),
+  const [bathy, ...dailyCells] = await readCells(database, [
+    createCellRequest(sources, position, { layerId: "bathy", date: null }),
+    ...publishedDays.map((day) => createCellRequest(sources, position, day)),
   ]);
-  return buildPointSample(position, { vis, sst, chl, currents, bathy }, date);
+  const cells: PointCells = { bathy };
+  publishedDays.forEach(({ layerId, date }, index) => {
+    cells[layerId] = { tileDate: date, cell: dailyCells[index] };
+  });
+  return buildPointSample(position, cells, requestedDate);
 }
 
 /** Before the first run of either layer, the history ends yesterday. */
@@ -67,23 +63,31 @@ async function listHistoryDates(database: Database): Promise<DataDate[]> {
 }
 
 export async function queryHistory(
-  context: QueryContext,
+  { database, sources }: QueryContext,
   position: Position,
 ): Promise<HistoryDay[]> {
-  const dates = await listHistoryDates(context.database);
-  const [visCells, sstCells] = await Promise.all([
-    readLayerCells(context, "vis", dates, position),
-    readLayerCells(context, "sst", dates, position),
+  const dates = await listHistoryDates(database);
+  const requests = dates.flatMap((date) => [
+    createCellRequest(sources, position, { layerId: "vis", date }),
+    createCellRequest(sources, position, { layerId: "sst", date }),
   ]);
-  return dates.map((date, index) => buildHistoryDay(date, visCells[index], sstCells[index]));
+  const cellPairs = chunk(await readCells(database, requests), 2);
+  return cellPairs.map(([visCell, sstCell], index) =>
+    buildHistoryDay(dates[index], visCell, sstCell),
+  );
 }
 
 export async function queryClimatology(
-  { sources, readCells }: QueryContext,
+  { database, sources }: QueryContext,
   position: Position,
 ): Promise<ClimatologyMonth[]> {
-  const tileSets = range(1, MONTH_COUNT + 1).map((climatologyMonth) => ({ climatologyMonth }));
-  const cells = await readCells("vis", tileSets, locateCell(position, sources.climatology.maxZoom));
+  const location = locateCell(position, sources.climatology.maxZoom);
+  const requests = range(1, MONTH_COUNT + 1).map((climatologyMonth): CellRequest => ({
+    layerId: "vis",
+    tileSet: { climatologyMonth },
+    ...location,
+  }));
+  const cells = await readCells(database, requests);
   return cells.map((cell, index) => ({
     month: index + 1,
     visM: cell && estimateVisibilityM(cell.values[0]),

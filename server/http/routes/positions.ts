@@ -1,13 +1,10 @@
 import { pointSampleSchema, siteClimatologySchema, siteHistorySchema } from "@core/apiSchemas";
-import { createCellReader } from "../cellReader";
 import type { RoutePlugin } from "../dependencies";
 import { errorResponseSchema } from "../errors";
 import { dateParameterSchema, positionQuerySchema } from "../parameters";
 import { queryClimatology, queryHistory, queryPoint } from "../positionQueries";
 
-export const registerPositionRoutes: RoutePlugin = async (server, { database, sources }) => {
-  const context = { database, sources, readCells: createCellReader(database) };
-
+export const registerPositionRoutes: RoutePlugin = async (server, dependencies) => {
   // These URLs hold a user's position, so no cache may keep them.
   server.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");
@@ -19,7 +16,7 @@ export const registerPositionRoutes: RoutePlugin = async (server, { database, so
       querystring: positionQuerySchema.extend({ date: dateParameterSchema.optional() }),
       response: { 200: pointSampleSchema, 400: errorResponseSchema },
     },
-    handler: ({ query: { date, ...position } }) => queryPoint(context, position, date),
+    handler: ({ query: { date, ...position } }) => queryPoint(dependencies, position, date),
   });
 
   server.get("/sites/history", {
@@ -28,7 +25,7 @@ export const registerPositionRoutes: RoutePlugin = async (server, { database, so
       querystring: positionQuerySchema,
       response: { 200: siteHistorySchema, 400: errorResponseSchema },
     },
-    handler: ({ query: position }) => queryHistory(context, position),
+    handler: ({ query: position }) => queryHistory(dependencies, position),
   });
 
   server.get("/sites/climatology", {
@@ -37,6 +34,6 @@ export const registerPositionRoutes: RoutePlugin = async (server, { database, so
       querystring: positionQuerySchema,
       response: { 200: siteClimatologySchema, 400: errorResponseSchema },
     },
-    handler: ({ query: position }) => queryClimatology(context, position),
+    handler: ({ query: position }) => queryClimatology(dependencies, position),
   });
 };
