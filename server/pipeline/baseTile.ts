@@ -2,8 +2,19 @@ import type { ValueLayerId } from "@core/layers";
 import type { TileCoordinates } from "@core/tileCoordinates";
 import { encodeValue, VALUE_ENCODINGS, type ValueEncoding } from "@core/valueEncoding";
 import { TILE_SIZE } from "@core/valueGrid";
-import { createValueTile, packCellFlags, writeCellCode, type ValueTile } from "@core/valueTile";
-import { getGlobalAxes, sliceAxis, type SourceGrid } from "@server/sources/sourceGrid";
+import {
+  createValueTile,
+  packCellFlags,
+  writeCellCode,
+  type BandPlanes,
+  type ValueTile,
+} from "@core/valueTile";
+import {
+  getGlobalAxes,
+  hasValidValue,
+  sliceAxis,
+  type SourceGrid,
+} from "@server/sources/sourceGrid";
 import { dilateValues, DILATION_RADIUS } from "./dilation";
 import { isLandCell, type LandMask } from "./landMask";
 import { mergeGrid } from "./mergeGrid";
@@ -22,7 +33,6 @@ const LAYER_RULES: Record<ValueLayerId, LayerRules> = {
   bathy: { isDilated: false, isLandRemoved: true },
 };
 
-const OBSERVED_FLAGS = packCellFlags(0, false);
 const DILATED_FLAGS = packCellFlags(0, true);
 
 export interface BaseTileInput {
@@ -52,23 +62,21 @@ function removeLand(depths: Float32Array, isLand: (column: number, row: number) 
   }
 }
 
-/** Writes the valid cells of `values`, which surrounds the tile with `margin` cells. */
-function writeValues(
-  tile: ValueTile,
-  bandIndex: number,
+/** `paddedValues` surrounds the tile with `margin` cells. */
+function encodeBand(
+  band: BandPlanes,
   encoding: ValueEncoding,
-  { values, margin, cellFlags }: { values: Float32Array; margin: number; cellFlags: number },
+  paddedValues: Float32Array,
+  margin: number,
 ): void {
-  const band = tile.bands[bandIndex];
   for (let row = 0; row < TILE_SIZE; row++) {
-    const rowOffset = (row + margin) * (TILE_SIZE + 2 * margin) + margin;
-    for (let column = 0; column < TILE_SIZE; column++) {
-      const value = values[rowOffset + column];
-      if (Number.isNaN(value)) continue;
-
-      const cellIndex = row * TILE_SIZE + column;
-      writeCellCode(band, cellIndex, encodeValue(encoding, value));
-      tile.flags[cellIndex] = cellFlags;
+    const paddedRowOffset = (row + margin) * (TILE_SIZE + 2 * margin) + margin;
+    const rowValues = paddedValues.subarray(paddedRowOffset, paddedRowOffset + TILE_SIZE);
+    const rowOffset = row * TILE_SIZE;
+    for (let column = 0; column < rowValues.length; column++) {
+      const value = rowValues[column];
+      if (!Number.isNaN(value))
+        writeCellCode(band, rowOffset + column, encodeValue(encoding, value));
     }
   }
 }
@@ -86,15 +94,20 @@ export function buildBaseTile(input: BaseTileInput, coordinates: TileCoordinates
   for (const grid of input.grids) mergeGrid(tileGrid, grid);
 
   const tile = createValueTile(encoding.bandCount);
-  tileGrid.bands.forEach((observedValues, bandIndex) => {
-    if (isLandRemoved) removeLand(observedValues, isLand);
-    const observedCells = { values: observedValues, margin, cellFlags: OBSERVED_FLAGS };
-    writeValues(tile, bandIndex, encoding, observedCells);
+  tileGrid.bands.forEach((values, bandIndex) => {
+    if (!hasValidValue(values)) return;
+    if (isLandRemoved) removeLand(values, isLand);
 
-    if (isDilated) {
-      const values = dilateValues(observedValues, TILE_SIZE, isLand);
-      writeValues(tile, bandIndex, encoding, { values, margin: 0, cellFlags: DILATED_FLAGS });
-    }
+    const band = tile.bands[bandIndex];
+    encodeBand(band, encoding, values, margin);
+    if (!isDilated) return;
+
+    dilateValues(values, TILE_SIZE, (column, row, mean) => {
+      if (isLand(column, row)) return;
+      const cellIndex = row * TILE_SIZE + column;
+      writeCellCode(band, cellIndex, encodeValue(encoding, mean));
+      tile.flags[cellIndex] = DILATED_FLAGS;
+    });
   });
   return tile;
 }

@@ -23,18 +23,23 @@ function addRowToTotals(
   }
 }
 
+function sumWindowColumns(columnSums: Float64Array, firstColumn: number): number {
+  let sum = 0;
+  for (let offset = 0; offset < WINDOW_SIZE; offset++) sum += columnSums[firstColumn + offset];
+  return sum;
+}
+
 /**
- * Returns, for each empty water cell of a square of `size` × `size` cells, the mean of the observed
- * cells in its window. Every other cell is NaN. `paddedValues` holds the square with a margin of
+ * Calls `fillCell` for each empty cell of a square of `size` × `size` cells that has observed cells
+ * in its window, with their mean. `paddedValues` holds the square with a margin of
  * `DILATION_RADIUS` cells.
  */
 export function dilateValues(
   paddedValues: Float32Array,
   size: number,
-  isLand: (column: number, row: number) => boolean,
-): Float32Array {
+  fillCell: (column: number, row: number, mean: number) => void,
+): void {
   const paddedSize = size + 2 * DILATION_RADIUS;
-  const dilatedValues = new Float32Array(size * size).fill(NaN);
   const totals = { sums: new Float64Array(paddedSize), counts: new Int32Array(paddedSize) };
   const { sums, counts } = totals;
 
@@ -44,24 +49,18 @@ export function dilateValues(
   for (let row = 0; row < size; row++) {
     addRowToTotals(totals, paddedValues, row + WINDOW_SIZE - 1, 1);
 
-    let sum = 0;
     let count = 0;
-    for (let column = 0; column < WINDOW_SIZE - 1; column++) {
-      sum += sums[column];
-      count += counts[column];
-    }
+    for (let column = 0; column < WINDOW_SIZE - 1; column++) count += counts[column];
 
     const paddedRowOffset = (row + DILATION_RADIUS) * paddedSize + DILATION_RADIUS;
     for (let column = 0; column < size; column++) {
-      sum += sums[column + WINDOW_SIZE - 1];
       count += counts[column + WINDOW_SIZE - 1];
-      const isFillable = count > 0 && Number.isNaN(paddedValues[paddedRowOffset + column]);
-      if (isFillable && !isLand(column, row)) dilatedValues[row * size + column] = sum / count;
-      sum -= sums[column];
+      if (count > 0 && Number.isNaN(paddedValues[paddedRowOffset + column])) {
+        fillCell(column, row, sumWindowColumns(sums, column) / count);
+      }
       count -= counts[column];
     }
 
     addRowToTotals(totals, paddedValues, row, -1);
   }
-  return dilatedValues;
 }

@@ -1,9 +1,10 @@
 // The tasks that run in the worker threads.
-import { gunzipSync, gzipSync } from "node:zlib";
+import { gunzipSync } from "node:zlib";
 import { listChildTiles, type TileCoordinates } from "@core/tileCoordinates";
 import { TILE_CELL_COUNT } from "@core/valueGrid";
 import { parseValueTile, type ValueTile } from "@core/valueTile";
 import type { StoredTile } from "@server/database/schema";
+import { compressSeekable } from "@server/seekableGzip";
 import { buildBaseTile, type BaseTileInput } from "./baseTile";
 import { carryForward } from "./carryForward";
 import { buildParentTile } from "./parentTile";
@@ -26,7 +27,7 @@ export interface PyramidTask extends BaseTileInput {
 }
 
 function compressTile(tile: ValueTile | null): TileBody {
-  return tile && gzipSync(tile.payload, { level: GZIP_LEVEL });
+  return tile && compressSeekable(tile.payload, { level: GZIP_LEVEL });
 }
 
 function decompressTile(body: TileBody): ValueTile | null {

@@ -61,9 +61,16 @@ export function sliceAxis(axis: GridAxis, firstIndex: number, sampleCount: numbe
   return { ...axis, firstDegrees: getSampleDegrees(axis, firstIndex), sampleCount };
 }
 
+export function hasValidValue(band: Float32Array): boolean {
+  for (let index = 0; index < band.length; index++) {
+    if (!Number.isNaN(band[index])) return true;
+  }
+  return false;
+}
+
 /** A provider that refuses every chunk yields an empty grid, which must not pass for cloud. */
 export function assertGridHasData({ bands }: SourceGrid): void {
-  if (!bands.every((band) => band.some((value) => !Number.isNaN(value)))) {
+  if (!bands.every(hasValidValue)) {
     throw new Error("grid has no valid cell: every chunk is empty or refused (HTTP 403 or 404)");
   }
 }
