@@ -1,19 +1,27 @@
-import { buildEddies, createStirredField } from "./flow";
+import { buildEddies, createStirringTransform } from "./flow";
 import { createNoiseField, type NoiseOctave } from "./noise";
 import type { Ocean } from "./ocean";
-import { COARSE_NODES_PER_DEGREE, rasterizeField, sampleRaster, type Field } from "./raster";
+import { rasterizeField, sampleRaster, type Field, type Raster } from "./raster";
 import { getDayPhase, getMonthPhase } from "./seasons";
 
 // Each noise field is the natural logarithm of a factor on attenuation.
 const PLANKTON_OCTAVES: NoiseOctave[] = [
-  { repeatCount: 1, amplitude: 0.14, driftDegPerDay: [1.1, 0.2] },
+  { repeatCount: 1, amplitude: 0.16, driftDegPerDay: [1.5, 0.2] },
   { repeatCount: 3, amplitude: 0.2, driftDegPerDay: [-0.1, 0.03] },
-  { repeatCount: 8, amplitude: 0.14, driftDegPerDay: [-0.05, -0.04] },
+  { repeatCount: 8, amplitude: 0.2, driftDegPerDay: [-0.05, -0.04] },
 ];
-const SEDIMENT_OCTAVES: NoiseOctave[] = [
-  { repeatCount: 1, amplitude: 0.5, driftDegPerDay: [2.3, -0.4] },
-  { repeatCount: 16, amplitude: 0.55, driftDegPerDay: [0.04, 0.05] },
+const STORM_OCTAVES: NoiseOctave[] = [
+  { repeatCount: 1, amplitude: 0.6, driftDegPerDay: [2.3, -0.4] },
 ];
+const STREAK_OCTAVES: NoiseOctave[] = [
+  { repeatCount: 16, amplitude: 0.6, driftDegPerDay: [0.03, 0.03] },
+  { repeatCount: 41, amplitude: 0.3, driftDegPerDay: [-0.01, 0.015] },
+];
+/** Keeps the seasons from being pure sine waves. */
+const MONTHLY_OCTAVES: NoiseOctave[] = [
+  { repeatCount: 1, amplitude: 0.1, driftDegPerDay: [0.25, 0.1] },
+];
+const DAYS_PER_MONTH = 30;
 
 // An inverse power law through Secchi depths of 30 m at 0.07 mg/m³ and 8 m at 1.2 mg/m³.
 const CHLOROPHYLL_AT_ONE_METRE_MG_M3 = 105;
@@ -21,54 +29,53 @@ const CHLOROPHYLL_EXPONENT = -2.15;
 /** In the murkiest water, sediment and not plankton limits the Secchi depth. */
 const MAX_CHLOROPHYLL_MG_M3 = 25;
 
-function buildSeasonalFactor({ attenuation }: Ocean, yearPhase: number) {
-  const { seasonalCosine, seasonalSine } = attenuation;
+/** Returns the factor on mean attenuation from the season and from `getNoise`. */
+function buildAttenuationFactor(ocean: Ocean, yearPhase: number, getNoise: Field): Raster {
+  const { seasonalCosine, seasonalSine } = ocean.attenuation;
   const cosine = Math.cos(yearPhase);
   const sine = Math.sin(yearPhase);
-  return rasterizeField(seasonalCosine.nodesPerDegree, (_lat, _lon, index) =>
-    Math.exp(-seasonalCosine.values[index] * cosine - seasonalSine.values[index] * sine),
-  );
+  return rasterizeField(seasonalCosine.nodesPerDegree, (lat, lon, index) => {
+    const seasonalClarity =
+      seasonalCosine.values[index] * cosine + seasonalSine.values[index] * sine;
+    return Math.exp(getNoise(lat, lon) - seasonalClarity);
+  });
 }
 
 /** The Secchi depth of one day in metres, also under cloud. */
 export function createSecchiField(ocean: Ocean, epochDay: number): Field {
   const { noise, attenuation } = ocean;
-  const seasonalFactor = buildSeasonalFactor(ocean, getDayPhase(epochDay));
-  const getPlanktonNoise = createNoiseField(noise.smooth, PLANKTON_OCTAVES, epochDay);
-  const getSedimentNoise = createNoiseField(noise.smooth, SEDIMENT_OCTAVES, epochDay);
-  const offshore = rasterizeField(
-    attenuation.offshore.nodesPerDegree,
-    (lat, lon) =>
-      sampleRaster(attenuation.offshore, lat, lon) *
-      sampleRaster(seasonalFactor, lat, lon) *
-      Math.exp(getPlanktonNoise(lat, lon)),
+  const [planktonFactor, sedimentFactor] = [PLANKTON_OCTAVES, STORM_OCTAVES].map((octaves) =>
+    buildAttenuationFactor(
+      ocean,
+      getDayPhase(epochDay),
+      createNoiseField(noise.smooth, octaves, epochDay),
+    ),
   );
-  const sedimentFactor = rasterizeField(
-    COARSE_NODES_PER_DEGREE,
-    (lat, lon) => sampleRaster(seasonalFactor, lat, lon) * Math.exp(getSedimentNoise(lat, lon)),
+  const offshore = rasterizeField(
+    planktonFactor.nodesPerDegree,
+    (_lat, _lon, index) => attenuation.offshore.values[index] * planktonFactor.values[index],
   );
 
-  const getOffshore = createStirredField(offshore, buildEddies(ocean, epochDay));
+  const stirField = createStirringTransform(buildEddies(ocean, epochDay));
+  const getOffshore = stirField((lat, lon) => sampleRaster(offshore, lat, lon));
+  const getStreaks = stirField(createNoiseField(noise.smooth, STREAK_OCTAVES, epochDay));
   return (lat, lon) => {
-    const coastal =
-      sampleRaster(attenuation.coastal, lat, lon) * sampleRaster(sedimentFactor, lat, lon);
-    return 1 / (getOffshore(lat, lon) + coastal);
+    const meanCoastal = sampleRaster(attenuation.coastal, lat, lon);
+    if (meanCoastal === 0) return 1 / getOffshore(lat, lon);
+
+    const coastalFactor = sampleRaster(sedimentFactor, lat, lon) * Math.exp(getStreaks(lat, lon));
+    return 1 / (getOffshore(lat, lon) + meanCoastal * coastalFactor);
   };
 }
 
 /** The mean Secchi depth of a calendar month in metres. `month` runs from 1. */
 export function createMonthlySecchiField(ocean: Ocean, month: number): Field {
   const { offshore, coastal } = ocean.attenuation;
-  const seasonalFactor = buildSeasonalFactor(ocean, getMonthPhase(month));
-  // Real seasons are not pure sine waves.
-  const getAnomaly = createNoiseField(
-    ocean.noise.smooth,
-    [{ repeatCount: 1, amplitude: 0.1, driftDegPerDay: [0.25, 0.1] }],
-    month * 30,
-  );
+  const getAnomaly = createNoiseField(ocean.noise.smooth, MONTHLY_OCTAVES, month * DAYS_PER_MONTH);
+  const monthFactor = buildAttenuationFactor(ocean, getMonthPhase(month), getAnomaly);
   return (lat, lon) => {
     const meanAttenuation = sampleRaster(offshore, lat, lon) + sampleRaster(coastal, lat, lon);
-    return (1 + getAnomaly(lat, lon)) / (meanAttenuation * sampleRaster(seasonalFactor, lat, lon));
+    return 1 / (meanAttenuation * sampleRaster(monthFactor, lat, lon));
   };
 }
 

@@ -19,7 +19,7 @@ const EDDY_OCTAVES: NoiseOctave[] = [
   { repeatCount: 3, amplitude: 0.36, driftDegPerDay: [-0.07, 0.01] },
   { repeatCount: 7, amplitude: 0.13, driftDegPerDay: [-0.03, -0.03] },
 ];
-const SHELF_EDDY_STRENGTH = 0.45;
+const SHELF_EDDY_STRENGTH = 0.55;
 const EDDY_STRENGTH_PER_CURRENT_MS = 2;
 const NODE_SPACING_DEG = 1 / COARSE_NODES_PER_DEGREE;
 
@@ -68,8 +68,9 @@ export function buildEddies({ noise, eddyStrength }: Ocean, epochDay: number): E
   };
 }
 
-/** Returns `raster` after the eddies have wound it into spirals and filaments. */
-export function createStirredField(raster: Raster, { eastwardMs, northwardMs }: Eddies): Field {
+/** Returns a function that winds any field into the spirals and filaments of `eddies`. */
+export function createStirringTransform(eddies: Eddies): (field: Field) => Field {
+  const { eastwardMs, northwardMs } = eddies;
   // Traces each node back to where its water came from.
   const originLats = rasterizeField(COARSE_NODES_PER_DEGREE, (lat) => lat);
   const originLons = rasterizeField(COARSE_NODES_PER_DEGREE, (_lat, lon) => lon);
@@ -83,8 +84,8 @@ export function createStirredField(raster: Raster, { eastwardMs, northwardMs }: 
       lats[index] -= stepDegPerMs * sampleRaster(northwardMs, lats[index], lons[index]);
     }
   }
-  return (lat, lon) =>
-    sampleRaster(raster, sampleRaster(originLats, lat, lon), sampleRaster(originLons, lat, lon));
+  return (getValue) => (lat, lon) =>
+    getValue(sampleRaster(originLats, lat, lon), sampleRaster(originLons, lat, lon));
 }
 
 /** Returns `raster` bent slightly by the eddies, for features that the seabed holds in position. */

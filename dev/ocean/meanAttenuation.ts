@@ -29,10 +29,10 @@ const PLUME_DECAY = 3.2;
 /** Waves stir up the seabed half as much at this depth as at the shore. */
 const RESUSPENSION_DEPTH_M = 25;
 const SHELF_EDGE_ROOT_DEPTH = 26;
-const SAND_ATTENUATION = 0.03;
+const SAND_ATTENUATION = 0.027;
 const MUDDY_SHELF_ATTENUATION = 0.12;
 const MUDDY_SHORE_ATTENUATION = 0.3;
-const RUNOFF_ATTENUATION = 0.014;
+const RUNOFF_ATTENUATION = 0.006;
 
 export interface MeanAttenuation {
   /** From plankton. */
@@ -81,22 +81,23 @@ function buildShelfAttenuation({ landFraction, rootDepth, aridity }: Terrain): R
     sampleRaster(nearbyLand, lat, lon),
   );
   const regionalLand = blurRaster(blurRaster(coarseLand, 2), 3);
-  const regionalRootDepth = blurRaster(
+  const regionalRelief = blurRaster(
     rasterizeField(COARSE_NODES_PER_DEGREE, (lat, lon) =>
-      Math.max(sampleRaster(rootDepth, lat, lon), 0),
+      Math.abs(sampleRaster(rootDepth, lat, lon)),
     ),
     1,
   );
-  // Mud collects on a wide shelf beside a large, wet land mass. Elsewhere the seabed is sand.
+  // Mud collects on a wide shelf beside a large, wet lowland. Elsewhere the seabed is sand.
   const mudFraction = rasterizeField(
     COARSE_NODES_PER_DEGREE,
     (lat, lon, index) =>
       getSmoothStep(regionalLand.values[index], -0.02, 0.4) *
-      getSmoothStep(regionalRootDepth.values[index], 26, 0) *
+      getSmoothStep(regionalRelief.values[index], 21, 2) *
       getSmoothStep(sampleRaster(aridity, lat, lon), 0.95, 0),
   );
   return rasterizeField(FINE_NODES_PER_DEGREE, (lat, lon, index) => {
-    const nodeRootDepth = Math.max(rootDepth.values[index], 0);
+    // Where ETOPO5 has a mountain in the basemap's water, the coast is steep and the water deep.
+    const nodeRootDepth = Math.abs(rootDepth.values[index]);
     const shelfWeight = getSmoothStep(nodeRootDepth, SHELF_EDGE_ROOT_DEPTH, 0);
     const runoff = RUNOFF_ATTENUATION * nearbyLand.values[index];
     if (shelfWeight === 0) return runoff;

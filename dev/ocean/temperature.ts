@@ -1,4 +1,4 @@
-import { buildEddies, createMeanderingField, createStirredField } from "./flow";
+import { buildEddies, createMeanderingField, createStirringTransform } from "./flow";
 import { getSmoothStep, sampleLatitudeProfile } from "./interpolation";
 import { createNoiseField, type NoiseOctave } from "./noise";
 import type { Ocean } from "./ocean";
@@ -43,7 +43,8 @@ export function createTemperatureField(ocean: Ocean, epochDay: number): Field {
       getAnomalyC(lat, lon),
   );
   const eddies = buildEddies(ocean, epochDay);
-  const getOffshoreC = createStirredField(offshoreC, eddies);
+  const stirField = createStirringTransform(eddies);
+  const getOffshoreC = stirField((lat, lon) => sampleRaster(offshoreC, lat, lon));
   const getCurrentAnomalyC = createMeanderingField(circulation.temperatureAnomalyC, eddies);
   return (lat, lon) => {
     const shelfWeight = getSmoothStep(sampleRaster(terrain.rootDepth, lat, lon), 12, 0);
