@@ -34,7 +34,7 @@ async function runDevSession(): Promise<void> {
   await assertPortIsFree(config.host, config.port, "PORT");
   const { server, database } = await createDevServer(databaseUrl, sources, config);
   const apiUrl = await server.listen({ host: config.host, port: config.port });
-  const [{ port }] = server.addresses();
+  const port = config.port || Number(new URL(apiUrl).port);
   const metro = getMetroConfig(process.env, { host: config.host, port }, dataMode);
   await assertPortIsFree("localhost", metro.port, "RCT_METRO_PORT");
   console.log(`API: ${apiUrl} (${dataMode} data)`);
