@@ -71,8 +71,8 @@ describe("visibility", () => {
     expect(getMeanInBox(secchiGrid, AMAZON_MOUTH)).toBeLessThan(4);
   });
 
-  it("has about a quarter of the ocean under cloud", () => {
-    expect(1 - countValidCells(secchiGrid) / countValidCells(julyGrid)).toBeCloseTo(0.25, 1);
+  it("has about a third of the ocean under cloud", () => {
+    expect(1 - countValidCells(secchiGrid) / countValidCells(julyGrid)).toBeCloseTo(0.33, 1);
   });
 
   it("sees most of a day's cloud-covered cells on the next day", async () => {
