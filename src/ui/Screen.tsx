@@ -1,0 +1,51 @@
+import { Stack } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACING } from "./theme";
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  /** `IconButton`s at the end of the native header. */
+  headerActions?: ReactNode;
+  /** The main action, fixed above the home indicator. */
+  footer?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  headerActions: { flexDirection: "row", alignItems: "center" },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
+
+/** The props of a screen's scroll view or list. iOS collapses a large title only with them. */
+export const SCREEN_SCROLL_PROPS = {
+  contentInsetAdjustmentBehavior: "automatic",
+  keyboardShouldPersistTaps: "handled",
+  contentContainerStyle: styles.content,
+} satisfies ScrollViewProps;
+
+/** A native stack screen whose first child is its own list or scroll view. */
+export function Screen({ title, headerActions, footer, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const renderHeaderActions = () => <View style={styles.headerActions}>{headerActions}</View>;
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <Stack.Screen
+        options={{ title, headerRight: headerActions ? renderHeaderActions : undefined }}
+      />
+      {children}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+/** A native stack screen that scrolls its children. */
+export function ScrollScreen({ children, ...props }: ScreenProps) {
+  return (
+    <Screen {...props}>
+      <ScrollView {...SCREEN_SCROLL_PROPS}>{children}</ScrollView>
+    </Screen>
+  );
+}

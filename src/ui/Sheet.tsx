@@ -1,0 +1,119 @@
+// A sheet is open while it is mounted. `onClose` asks its parent to unmount it.
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { SlideOutDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FLOATING_SHADOW, RADII, SPACING, useTheme } from "./theme";
+import { useBackButton } from "./useBackButton";
+
+interface SheetProps extends PropsWithChildren {
+  onClose(): void;
+}
+
+type DetentProps = Pick<
+  BottomSheetProps,
+  "snapPoints" | "index" | "maxDynamicContentSize" | "animatedPosition" | "onChange"
+>;
+
+function Grabber() {
+  const { colors } = useTheme();
+  return <View style={[styles.grabber, { backgroundColor: colors.grabber }]} />;
+}
+
+function Background() {
+  const { colors } = useTheme();
+  const colorStyle = { backgroundColor: colors.background, borderColor: colors.divider };
+  return <View style={[StyleSheet.absoluteFill, styles.background, colorStyle]} />;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("common.actions.dismiss")}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetContent({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
+  return (
+    <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      {children}
+    </BottomSheetScrollView>
+  );
+}
+
+function useCommonSheetProps(onClose: () => void) {
+  useBackButton(onClose);
+  return {
+    // The default groups the whole sheet into one accessibility element.
+    accessible: false,
+    enablePanDownToClose: true,
+    topInset: useSafeAreaInsets().top + SPACING.sm,
+    handleComponent: Grabber,
+    backgroundComponent: Background,
+  };
+}
+
+/** A sheet over the chart, as tall as its content. The chart above it stays interactive. */
+export function Sheet({ onClose, children, ...detentProps }: SheetProps & DetentProps) {
+  const commonProps = useCommonSheetProps(onClose);
+  return (
+    <Animated.View exiting={SlideOutDown} style={[StyleSheet.absoluteFill, styles.container]}>
+      <BottomSheet {...commonProps} {...detentProps} onClose={onClose}>
+        <SheetContent>{children}</SheetContent>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+/** A sheet that dims and blocks the whole screen, native header included. */
+export function ModalSheet({ onClose, children }: SheetProps) {
+  const commonProps = useCommonSheetProps(onClose);
+  const sheetRef = useRef<BottomSheetModal>(null);
+  useEffect(() => sheetRef.current?.present(), []);
+  return (
+    <BottomSheetModal
+      {...commonProps}
+      ref={sheetRef}
+      stackBehavior="push"
+      backdropComponent={Backdrop}
+      onDismiss={onClose}
+    >
+      <SheetContent>{children}</SheetContent>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: "box-none" },
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: "none",
+  },
+  grabber: {
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});
