@@ -1,0 +1,44 @@
+const { compilerOptions } = require("./tsconfig.json");
+
+/** Packages that publish only ES modules or untranspiled React Native code. */
+const TRANSFORMED_PACKAGES = [
+  "@expo",
+  "@gorhom",
+  "@mapbox",
+  "@react-native",
+  "d3-",
+  "expo",
+  "geolib",
+  "internmap",
+  "p-limit",
+  "pbf",
+  "react-native",
+  "standard-navigation",
+  "yocto-queue",
+];
+
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([pattern, [target]]) => [
+    `^${pattern.replace("*", "(.*)")}$`,
+    `<rootDir>/${target.replace("*", "$$1")}`,
+  ]),
+);
+
+function createProject(platform, testExtensions) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/tests"],
+    testMatch: [`<rootDir>/tests/{src,dev/app}/**/*.test.${testExtensions}`],
+    moduleNameMapper,
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    setupFilesAfterEnv: ["<rootDir>/tests/src/support/setup.ts"],
+  };
+}
+
+// Screen tests (.tsx) run on both presets. Tests of platform-independent logic (.ts) run once.
+module.exports = {
+  projects: [createProject("ios", "{ts,tsx}"), createProject("android", "tsx")],
+  // The first screen test of a run also transpiles every route.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,31 @@
+import { useEffect, useImperativeHandle } from "react";
+
+/** Stands in for the WebView. `receivedMessages` holds what the app has posted to the page. */
+export function createFakeChartPage() {
+  const page = {
+    receivedMessages: [],
+    /** The props of the mounted host. */
+    hostProps: null,
+    sendMessage: (message) => page.hostProps.onMessage(JSON.stringify(message)),
+    getLastMessage: (type) => page.receivedMessages.findLast((message) => message.type === type),
+  };
+
+  function setHostProps(hostProps) {
+    page.hostProps = hostProps;
+  }
+
+  function FakeChartHost({ ref, ...hostProps }) {
+    useImperativeHandle(
+      ref,
+      () => ({
+        postMessage: (json) => page.receivedMessages.push(JSON.parse(json)),
+      }),
+      [],
+    );
+    useEffect(() => setHostProps(hostProps));
+    useEffect(() => void page.sendMessage({ type: "pageReady" }), []);
+    return null;
+  }
+
+  return Object.assign(page, { Host: FakeChartHost });
+}
