@@ -1,5 +1,4 @@
 // Schemas of URL parameters. A 400 response is a parameter's name followed by its message.
-import { dataDateSchema } from "@core/dataDates";
 import { z } from "zod";
 
 // Number() alone would also accept "", " " and "0x10".
@@ -32,5 +31,5 @@ export const tileIndexParameterSchema = createNumberParameter(
 );
 
 export const dateParameterSchema = z.iso
-  .date("must be a calendar date in the form YYYY-MM-DD")
-  .pipe(dataDateSchema.refine((date) => date >= MIN_DATE, `must not be before ${MIN_DATE}`));
+  .date({ error: "must be a calendar date in the form YYYY-MM-DD", abort: true })
+  .refine((date) => date >= MIN_DATE, `must not be before ${MIN_DATE}`);

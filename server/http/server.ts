@@ -6,7 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod";
-import type { ServerDependencies } from "./dependencies";
+import type { RoutePlugin, ServerDependencies } from "./dependencies";
 import { registerErrorHandlers } from "./errors";
 import { registerRequestLog } from "./requestLog";
 import { registerHealthRoute } from "./routes/health";
@@ -15,6 +15,15 @@ import { registerPositionRoutes } from "./routes/positions";
 import { registerTileRoutes } from "./routes/tiles";
 
 const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Tile requests are left out of the request log: one pan of the chart makes dozens of them. */
+const registerLoggedRoutes: RoutePlugin = async (server, dependencies) => {
+  registerRequestLog(server, dependencies.logger);
+  await server.register(registerLayerRoute, dependencies);
+  await server.register(registerPositionRoutes, dependencies);
+  await server.register(registerHealthRoute, dependencies);
+  server.get("/openapi.json", { schema: { hide: true } }, () => server.swagger());
+};
 
 /** Returns the HTTP API, not yet listening, so that the caller can register further plugins. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
@@ -27,7 +36,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(server, logger);
-  registerRequestLog(server, logger);
 
   await server.register(fastifyRateLimit, {
     max: config.rateLimitPerMinute,
@@ -44,10 +52,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     transform: jsonSchemaTransform,
   });
 
-  await server.register(registerLayerRoute, dependencies);
   await server.register(registerTileRoutes, dependencies);
-  await server.register(registerPositionRoutes, dependencies);
-  await server.register(registerHealthRoute, dependencies);
-  server.get("/openapi.json", { schema: { hide: true } }, () => server.swagger());
+  await server.register(registerLoggedRoutes, dependencies);
+
+  // close() ends only idle connections. An active one would stay open after its last response.
+  server.addHook("preClose", async () => {
+    server.server.keepAliveTimeout = 1;
+  });
   return server;
 }

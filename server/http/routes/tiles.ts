@@ -48,7 +48,7 @@ function findRangeViolation(key: TileKey, maxZoom: number): string | undefined {
 export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
   const readTile = createTileReader(dependencies);
 
-  async function sendTile(reply: FastifyReply, key: TileKey): Promise<FastifyReply> {
+  async function handleTileRequest(reply: FastifyReply, key: TileKey): Promise<unknown> {
     const violation = findRangeViolation(key, dependencies.sources[key.layerId].maxZoom);
     if (violation) return sendError(reply, 400, violation);
 
@@ -57,7 +57,9 @@ export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
 
     reply.header("cache-control", IMMUTABLE_CACHE_CONTROL);
     if (!tile.body) return reply.code(204).send();
-    return reply.type(getTileContentType(key.layerId)).send(tile.body);
+
+    reply.type(getTileContentType(key.layerId));
+    return tile.body;
   }
 
   server.get("/tiles/:layer/:date/:z/:x/:y", {
@@ -70,7 +72,7 @@ export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
       },
     },
     handler: ({ params: { layer, date, z, x, y } }, reply) =>
-      sendTile(reply, { layerId: layer, date, z, x, y }),
+      handleTileRequest(reply, { layerId: layer, date, z, x, y }),
   });
 
   server.get("/tiles/bathy/:z/:x/:y", {
@@ -79,6 +81,6 @@ export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
       params: coordinatesSchema,
       response: createResponseSchemas(["bathy"]),
     },
-    handler: ({ params }, reply) => sendTile(reply, { layerId: "bathy", date: null, ...params }),
+    handler: ({ params }, reply) => handleTileRequest(reply, { layerId: "bathy", date: null, ...params }),
   });
 };
