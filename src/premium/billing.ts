@@ -1,10 +1,12 @@
 import { z } from "zod";
 
+const timestampSchema = z.iso.datetime({ offset: true });
+
 export const entitlementSchema = z.object({
   premium: z.boolean(),
   productId: z.string().nullable(),
-  expiresAt: z.iso.datetime().nullable(),
-  checkedAt: z.iso.datetime(),
+  expiresAt: timestampSchema.nullable(),
+  checkedAt: timestampSchema,
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
@@ -27,4 +29,6 @@ export interface Billing {
   purchase(id: string): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Reports changes made outside the app, such as a refund. Returns the unsubscribe function. */
+  watchEntitlement?(onChange: () => void): () => void;
 }
