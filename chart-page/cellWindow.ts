@@ -3,8 +3,8 @@ import { getCoveringRange, listTilesInRange, type TileCoordinates } from "@core/
 import { getCellsPerDegree, getValueGridSize, TILE_SIZE } from "@core/valueGrid";
 import { getSampleCoordinates, type SampleGrid } from "./sampleGrid";
 
-/** Covers the cubic B-spline's support, so that adjacent tiles agree along their common edge. */
-const MARGIN_CELL_COUNT = 3;
+/** Covers the reach of the widest filter, so that adjacent tiles agree along their common edge. */
+const MARGIN_CELL_COUNT = 10;
 
 /** A rectangle of the global cell grid at `zoom`. Its columns may lie beyond 180° on either side. */
 export interface CellWindow {

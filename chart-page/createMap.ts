@@ -1,5 +1,5 @@
 import { MAX_PITCH_DEG } from "@core/chartMessages";
-import { MapLibreMap, setMaxParallelImageRequests, setWorkerUrl } from "maplibre-gl";
+import { config, MapLibreMap, setMaxParallelImageRequests, setWorkerUrl } from "maplibre-gl";
 import { registerTileProtocols } from "./tiles/tileProtocols";
 import { MAP_WORKER_URL } from "./workerUrls";
 
@@ -14,6 +14,7 @@ const MAX_PARALLEL_TILE_COUNT = 512;
 export function createMap(): MapLibreMap {
   setWorkerUrl(MAP_WORKER_URL);
   setMaxParallelImageRequests(MAX_PARALLEL_TILE_COUNT);
+  config.MAX_PARALLEL_IMAGE_REQUESTS_PER_FRAME = MAX_PARALLEL_TILE_COUNT;
   registerTileProtocols();
   return new MapLibreMap({
     container: "chart",

@@ -6,6 +6,7 @@ import { reportGestures } from "./gestures";
 import { reportFailure } from "./recovery";
 import { addStyleImages } from "./style/images";
 import { startStyleUpdates } from "./style/styleUpdates";
+import { tileWorkerThread } from "./tiles/tileWorker";
 import { trackView } from "./view/viewTracking";
 
 declare global {
@@ -19,6 +20,7 @@ async function startPage(): Promise<void> {
   const map = createMap();
   window.chartMap = map;
   map.on("webglcontextlost", () => reportFailure("the WebGL context was lost"));
+  tileWorkerThread.addEventListener("error", () => reportFailure("the tile worker failed"));
   await map.once("style.load");
 
   addStyleImages(map);

@@ -3,7 +3,7 @@ import { getGlobalDispatcher } from "maplibre-gl";
 import { postToApp } from "./appBridge";
 import { tileWorker } from "./tiles/tileWorker";
 
-const PING_TIMEOUT_MS = 3000;
+const PING_TIMEOUT_MS = 5000;
 
 let hasFailed = false;
 

@@ -21,14 +21,14 @@ export const LAYER_RAMPS: Record<ValueLayerId, ColorRamp> = {
   sst: {
     scale: "linear",
     stops: [
-      { value: -2, color: "#0B2A4A" },
-      { value: 3, color: "#2C3395" },
-      { value: 8, color: "#67439B" },
-      { value: 13, color: "#9B5289" },
-      { value: 18, color: "#D0626E" },
-      { value: 23, color: "#F68447" },
-      { value: 28, color: "#FBBC41" },
-      { value: 33, color: "#F0F465" },
+      { value: -2, color: "#14165A" },
+      { value: 3, color: "#3D1E93" },
+      { value: 8, color: "#7524A0" },
+      { value: 13, color: "#AE308B" },
+      { value: 18, color: "#DE4A62" },
+      { value: 23, color: "#F97B32" },
+      { value: 28, color: "#FFB52B" },
+      { value: 33, color: "#FFEC8A" },
     ],
   },
   chl: {
@@ -57,12 +57,12 @@ export const LAYER_RAMPS: Record<ValueLayerId, ColorRamp> = {
   bathy: {
     scale: "logarithmic",
     stops: [
-      { value: 10, color: "#DDF1F7" },
-      { value: 50, color: "#B6DFF0" },
-      { value: 200, color: "#86BFE3" },
-      { value: 1000, color: "#5493C9" },
-      { value: 3000, color: "#3169A6" },
-      { value: 6000, color: "#1B4079" },
+      { value: 10, color: "#D6F5F8" },
+      { value: 50, color: "#9FE0F5" },
+      { value: 200, color: "#5CBBEE" },
+      { value: 1000, color: "#1F86D6" },
+      { value: 3000, color: "#0A54AA" },
+      { value: 6000, color: "#052C72" },
     ],
   },
 };

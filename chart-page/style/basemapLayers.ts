@@ -23,7 +23,7 @@ export function buildLandLayers({ theme }: ThemedChartState): LayerSpecification
       layout: { "line-join": "round" },
       paint: {
         "line-color": theme.coastline,
-        "line-width": ["interpolate", ["linear"], ["zoom"], 1, 0.6, 6, 1.2, 11, 2.4],
+        "line-width": ["interpolate", ["linear"], ["zoom"], 1, 0.8, 6, 1.5, 11, 3],
       },
     },
     { id: "land", type: "fill", ...LAND_SOURCE, paint: { "fill-color": theme.land } },
@@ -58,7 +58,7 @@ export function buildTownLayer(state: ThemedChartState): LayerSpecification {
       "text-font": getFontStack("Medium"),
       "text-size": ["step", ["get", "population"], 12, 300_000, 13],
       "text-max-width": 7,
-      "text-padding": 16,
+      "text-padding": 20,
       "symbol-sort-key": ["-", ["get", "population"]],
     },
     paint: { "text-color": colors.text, "text-halo-color": colors.halo, "text-halo-width": 1.4 },

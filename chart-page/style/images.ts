@@ -16,7 +16,7 @@ function drawHatch(context: CanvasRenderingContext2D, background: string, stripe
   context.fillStyle = background;
   context.fillRect(0, 0, HATCH_SIZE_PX, HATCH_SIZE_PX);
   context.strokeStyle = stripe;
-  context.lineWidth = 1.5;
+  context.lineWidth = 1.1;
   // The diagonal, and the corners of its neighbours in the adjacent repeats.
   context.stroke(new Path2D("M-1 13 13 -1 M-1 1 1 -1 M11 13 13 11"));
 }
@@ -63,10 +63,10 @@ export function addStyleImages(map: MapLibreMap): void {
     });
   };
   addImage(getHatchImageId(false), HATCH_SIZE_PX, (context) =>
-    drawHatch(context, "#DCE4EAD9", "#8496A5"),
+    drawHatch(context, "#DCE4EAD9", "#93A4B2"),
   );
   addImage(getHatchImageId(true), HATCH_SIZE_PX, (context) =>
-    drawHatch(context, "#2A3945D9", "#5F7485"),
+    drawHatch(context, "#2A3945D9", "#566A7A"),
   );
   addImage(ARROW_IMAGE_ID, ICON_SIZE_PX, drawArrow);
   addImage(SITE_IMAGE_ID, ICON_SIZE_PX, drawSiteIcon);

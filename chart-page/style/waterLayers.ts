@@ -8,7 +8,7 @@ import type { TiledSourceId } from "./sources";
 export const WATER_LABEL_HALO = "rgba(6, 28, 56, 0.7)";
 
 /** In a cloud gap, a blue depth tint would pass for a value of the overlay. */
-const DEPTH_DESATURATION_UNDER_OVERLAY = 0.75;
+const DEPTH_DESATURATION_UNDER_OVERLAY = 0.6;
 const DARK_DEPTH_BRIGHTNESS = 0.5;
 
 function createRasterLayer(
@@ -36,8 +36,10 @@ export function buildOverlayLayer({ opacity }: ThemedChartState): LayerSpecifica
   return createRasterLayer("overlay", { "raster-opacity": opacity.overlay });
 }
 
-export function buildHillshadeLayer({ opacity }: ThemedChartState): LayerSpecification {
-  return createRasterLayer("hillshade", { "raster-opacity": opacity.bathymetry });
+export function buildHillshadeLayer({ opacity, isTilted }: ThemedChartState): LayerSpecification {
+  // MapLibre does not light its terrain, so 3D relies on stronger shading.
+  const shadeOpacity = isTilted ? Math.sqrt(opacity.bathymetry) : opacity.bathymetry;
+  return createRasterLayer("hillshade", { "raster-opacity": shadeOpacity });
 }
 
 export function buildHatchLayer({ theme }: ThemedChartState): LayerSpecification {
@@ -67,6 +69,7 @@ export const CONTOUR_LABEL_LAYER: LayerSpecification = {
   id: "contour-labels",
   type: "symbol",
   source: "contours",
+  minzoom: 2.5,
   filter: ["has", "label"],
   layout: {
     "text-field": ["get", "label"],

@@ -8,7 +8,8 @@ const MAX_POSTED_JOB_COUNT = 8;
 
 const limitJobs = pLimit(MAX_POSTED_JOB_COUNT);
 
-export const tileWorker = wrap<TileJobs>(new Worker(TILE_WORKER_URL));
+export const tileWorkerThread = new Worker(TILE_WORKER_URL);
+export const tileWorker = wrap<TileJobs>(tileWorkerThread);
 
 /** Jobs queue on the main thread, where one whose tile has left the screen can still be dropped. */
 export function enqueueWorkerJob<Result>(

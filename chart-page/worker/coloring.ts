@@ -20,7 +20,7 @@ const TRANSPARENT_VALIDITY = 0.02;
 const OPAQUE_VALIDITY = 0.22;
 
 /** How far a cell of `MAX_AGE_DAYS` moves toward the grey of the same brightness. */
-const MAX_MUTING_FRACTION = 0.25;
+const MAX_MUTING_FRACTION = 0.2;
 
 function createColorTable(ramp: ColorRamp): Uint8Array {
   const indexRamp = fitRampToRange(ramp, { minimum: 0, maximum: COLOR_TABLE_SIZE - 1 });
@@ -39,7 +39,7 @@ export function colorSamples({ values, validity, ageDays }: ColorInput, ramp: Co
 
   const pixels = new Uint8ClampedArray(values.length * 4);
   for (let index = 0; index < values.length; index += 1) {
-    if (validity[index] <= TRANSPARENT_VALIDITY) continue;
+    if (Number.isNaN(values[index])) continue;
 
     const entry =
       3 * Math.round(getDistance(clampToRange(values[index], minimum, maximum)) * entriesPerUnit);

@@ -1,11 +1,15 @@
 import { getValueGridSize, TILE_SIZE } from "@core/valueGrid";
-import { getCellOffset, getCellsPerSample, type CellWindow } from "../cellWindow";
+import { range } from "es-toolkit";
+import { getCellOffset, getCellsPerSample } from "../cellWindow";
 import type { FieldRequest } from "../tiles/tileTypes";
-import { resampleGrid, type CellGrid, type SampledField } from "./resampling";
+import { resampleWithFeathering } from "./feathering";
+import { resampleGrid, type CellGrid, type SampledField, type SampleOffsets } from "./resampling";
 import { getTileCells } from "./tileCells";
 
 /** A window that crosses 180° overlaps the copy of the world to the west or east. */
 const WORLD_COPY_INDICES = [-1, 0, 1];
+
+const MAX_FEATHERED_CELLS_PER_SAMPLE = 0.6;
 
 /** Copies the part of `source` that overlaps `target` when its corner is at `left`, `top`. */
 function copyCells(source: CellGrid, target: CellGrid, left: number, top: number): void {
@@ -25,7 +29,7 @@ function copyCells(source: CellGrid, target: CellGrid, left: number, top: number
   });
 }
 
-function assembleWindow(window: CellWindow, tiles: FieldRequest["tiles"]): CellGrid {
+function assembleWindow({ window, tiles }: FieldRequest): CellGrid {
   const { columnCount, rowCount } = window;
   const planes = getTileCells(tiles[0]).planes.map(() =>
     new Float32Array(columnCount * rowCount).fill(NaN),
@@ -41,25 +45,32 @@ function assembleWindow(window: CellWindow, tiles: FieldRequest["tiles"]): CellG
   return cells;
 }
 
+function getSampleOffsets({
+  grid,
+  window,
+}: FieldRequest): [columns: SampleOffsets, rows: SampleOffsets] {
+  return [
+    range(grid.columnCount).map(
+      (column) => getCellOffset(grid, window.zoom, column, 0).x - window.firstColumn,
+    ),
+    range(grid.rowCount).map((row) => getCellOffset(grid, window.zoom, 0, row).y - window.firstRow),
+  ];
+}
+
 /**
  * Reprojects value tiles to the request's Web Mercator grid. Detail smaller than
  * `smoothingSampleCount` samples is averaged out.
  */
-export function sampleField(
-  { grid, window, tiles }: FieldRequest,
-  smoothingSampleCount = 1,
-): SampledField {
-  const columnOffsets = Array.from(
-    { length: grid.columnCount },
-    (_, column) => getCellOffset(grid, window.zoom, column, 0).x - window.firstColumn,
-  );
-  const rowOffsets = Array.from(
-    { length: grid.rowCount },
-    (_, row) => getCellOffset(grid, window.zoom, 0, row).y - window.firstRow,
-  );
-  const kernelScale = Math.max(
-    Math.round(getCellsPerSample(grid, window.zoom) * smoothingSampleCount),
-    1,
-  );
-  return resampleGrid(assembleWindow(window, tiles), columnOffsets, rowOffsets, kernelScale);
+export function sampleField(request: FieldRequest, smoothingSampleCount = 1): SampledField {
+  const cellsPerSample = getCellsPerSample(request.grid, request.window.zoom);
+  const kernelScale = Math.max(Math.round(cellsPerSample * smoothingSampleCount), 1);
+  return resampleGrid(assembleWindow(request), ...getSampleOffsets(request), kernelScale);
+}
+
+/** Like `sampleField`, with feathered gaps where cells are large enough to show their corners. */
+export function sampleFeatheredField(request: FieldRequest): SampledField {
+  if (getCellsPerSample(request.grid, request.window.zoom) > MAX_FEATHERED_CELLS_PER_SAMPLE) {
+    return sampleField(request);
+  }
+  return resampleWithFeathering(assembleWindow(request), ...getSampleOffsets(request));
 }

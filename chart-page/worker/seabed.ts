@@ -5,12 +5,15 @@ import type { Pixels } from "./coloring";
 const EQUATOR_LENGTH_M = 360 * KM_PER_DEGREE_OF_LATITUDE * 1000;
 const TERRARIUM_OFFSET_M = 32768;
 
-const SHADOW = { color: [4, 18, 48], maxAlpha: 235 };
-const HIGHLIGHT = { color: [255, 255, 255], maxAlpha: 90 };
+const SHADOW = { color: [4, 18, 48], maxAlpha: 255 };
+const HIGHLIGHT = { color: [255, 255, 255], maxAlpha: 130 };
 
 // Slopes average out over wider pixels, so the exaggeration grows with the pixel size.
-const UNEXAGGERATED_PIXEL_SIZE_M = 8;
-const EXAGGERATION_EXPONENT = 0.42;
+const UNEXAGGERATED_PIXEL_SIZE_M = 2;
+const EXAGGERATION_EXPONENT = 0.34;
+
+/** Darkens steep seabed in any direction, so a wall that faces across the light still shows. */
+const STEEPNESS_WEIGHT = 0.3;
 
 /** Shades the seabed as lit from the north-west. Level seabed and unknown depths are transparent. */
 export function shadeSeabed(depthsM: Float32Array, grid: SampleGrid): Pixels {
@@ -31,7 +34,10 @@ export function shadeSeabed(depthsM: Float32Array, grid: SampleGrid): Pixels {
       const southwardDropM =
         (depthsM[south * columnCount + column] - depthsM[north * columnCount + column]) /
         (south - north);
-      const slope = ((eastwardDropM + southwardDropM) * Math.SQRT1_2 * exaggeration) / pixelSizeM;
+      const dropFromLightM = (eastwardDropM + southwardDropM) * Math.SQRT1_2;
+      const steepestDropM = Math.sqrt(eastwardDropM ** 2 + southwardDropM ** 2);
+      const slope =
+        ((dropFromLightM + STEEPNESS_WEIGHT * steepestDropM) * exaggeration) / pixelSizeM;
       if (Number.isNaN(slope)) continue;
 
       const { color, maxAlpha } = slope > 0 ? SHADOW : HIGHLIGHT;

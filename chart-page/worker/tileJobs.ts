@@ -7,13 +7,13 @@ import type { AvailableTile, FieldRequest, ValueTileKey } from "../tiles/tileTyp
 import { colorSamples, type ColorInput, type Pixels } from "./coloring";
 import { buildContourFeatures } from "./contourFeatures";
 import { buildArrowFeatures, buildStreamlineFeatures } from "./currentFeatures";
-import { sampleField } from "./fieldSampling";
+import { sampleFeatheredField, sampleField } from "./fieldSampling";
 import { createLandTest } from "./landTest";
 import { encodeTerrain, shadeSeabed } from "./seabed";
 import { getTileCells } from "./tileCells";
 import { getValueSpread } from "./valueSpread";
 
-const CONTOUR_SMOOTHING_SAMPLES = 1.5;
+const CONTOUR_SMOOTHING_SAMPLES = 2;
 
 function transferPixels(pixels: Pixels): Pixels {
   return transfer(pixels, [pixels.buffer]);
@@ -24,9 +24,10 @@ function sampleValues(request: FieldRequest): Float32Array {
 }
 
 function sampleColorInput(request: FieldRequest): ColorInput {
-  const { planes, validity } = sampleField(request);
-  if (request.tiles[0].key.layerId !== "currents")
-    return { values: planes[0], ageDays: planes[1], validity };
+  const { layerId } = request.tiles[0].key;
+  const { planes, validity } =
+    layerId === "bathy" ? sampleField(request) : sampleFeatheredField(request);
+  if (layerId !== "currents") return { values: planes[0], ageDays: planes[1], validity };
 
   const [eastwardMs, northwardMs, ageDays] = planes;
   const speedsMs = eastwardMs.map((value, index) =>

@@ -1,0 +1,18 @@
+import { getCellWindow, listWindowTiles } from "@chart-page/cellWindow";
+import { createPixelGrid } from "@chart-page/sampleGrid";
+import { expect, it } from "vitest";
+
+it("needs no neighbouring value tile at the data's own zoom", () => {
+  const window = getCellWindow(createPixelGrid({ z: 5, x: 8, y: 16 }), 4);
+
+  expect(listWindowTiles(window)).toEqual([{ z: 4, x: 8, y: 8 }]);
+});
+
+it("takes the margin of an enlarged tile from across 180°", () => {
+  const window = getCellWindow(createPixelGrid({ z: 8, x: 0, y: 140 }), 4);
+
+  expect(listWindowTiles(window)).toEqual([
+    { z: 4, x: 31, y: 9 },
+    { z: 4, x: 0, y: 9 },
+  ]);
+});
