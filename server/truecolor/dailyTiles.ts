@@ -1,18 +1,16 @@
 import { addDays, type DataDate } from "@core/dataDates";
 import { getMercatorTileRange } from "@core/mercatorGrid";
-import { listTilesInRange, type TileCoordinates } from "@core/tileCoordinates";
+import { listTilesInRange } from "@core/tileCoordinates";
 import { mapConcurrently } from "@server/concurrency";
 import { saveImageryProduct } from "@server/database/imagery";
 import type { Database, StoredTile } from "@server/database/schema";
 import type { ImagerySource } from "@server/sources/imagerySource";
 import { WORLD_BOX } from "@server/sources/sourceGrid";
 import { DayNotReleasedError } from "@server/sources/sources";
-import { range } from "es-toolkit";
 
 /** A run stores the tiles up to this zoom. The HTTP server fetches the others on demand. */
 export const MAX_PREFETCHED_ZOOM = 3;
 
-const ROOT_TILE = { z: 0, x: 0, y: 0 };
 const REQUEST_CONCURRENCY = 4;
 
 interface TrueColorRun {
@@ -27,30 +25,22 @@ function getReleaseTime(date: DataDate): Date {
   return new Date(`${addDays(date, 1)}T06:00:00Z`);
 }
 
-function listTilesBelowRoot(maxZoom: number): TileCoordinates[] {
-  return range(1, maxZoom + 1).flatMap((zoom) =>
-    listTilesInRange(getMercatorTileRange(WORLD_BOX, zoom)),
-  );
-}
-
-/** Resolves to undefined when the product has no imagery for `date`. */
+/** Resolves to undefined when the product lacks any tile of `date`. */
 async function fetchProductTiles(
   source: ImagerySource,
   productId: string,
   date: DataDate,
 ): Promise<StoredTile[] | undefined> {
-  const rootBody = await source.fetchTile({ productId, date, ...ROOT_TILE });
-  if (!rootBody) return undefined;
-
-  async function fetchRequiredTile({ z, x, y }: TileCoordinates): Promise<StoredTile> {
-    const body = await source.fetchTile({ productId, date, z, x, y });
-    if (!body) throw new Error(`${productId} lacks tile ${z}/${x}/${y} of ${date}`);
-    return { z, x, y, body };
+  const tiles: StoredTile[] = [];
+  for (let zoom = 0; zoom <= Math.min(MAX_PREFETCHED_ZOOM, source.maxZoom); zoom++) {
+    const coordinates = listTilesInRange(getMercatorTileRange(WORLD_BOX, zoom));
+    const bodies = await mapConcurrently(coordinates, REQUEST_CONCURRENCY, (tile) =>
+      source.fetchTile({ productId, date, ...tile }),
+    );
+    if (!bodies.every((body) => body !== undefined)) return undefined;
+    tiles.push(...coordinates.map((tile, index) => ({ ...tile, body: bodies[index] })));
   }
-
-  const coordinates = listTilesBelowRoot(Math.min(MAX_PREFETCHED_ZOOM, source.maxZoom));
-  const tiles = await mapConcurrently(coordinates, REQUEST_CONCURRENCY, fetchRequiredTile);
-  return [{ ...ROOT_TILE, body: rootBody }, ...tiles];
+  return tiles;
 }
 
 /** Also records the day's product, so that tiles fetched on demand come from the same satellite. */

@@ -81,6 +81,7 @@ export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
       params: coordinatesSchema,
       response: createResponseSchemas(["bathy"]),
     },
-    handler: ({ params }, reply) => handleTileRequest(reply, { layerId: "bathy", date: null, ...params }),
+    handler: ({ params }, reply) =>
+      handleTileRequest(reply, { layerId: "bathy", date: null, ...params }),
   });
 };

@@ -1,7 +1,9 @@
 import { createTemporaryDatabase } from "@dev/database";
 import { openDatabase } from "@server/database/connection";
+import type { Database } from "@server/database/schema";
 import { createLogger } from "@server/logger";
-import { afterAll, beforeEach } from "vitest";
+import { sql } from "kysely";
+import { afterAll, beforeEach, vi } from "vitest";
 
 export const silentLogger = createLogger("silent");
 
@@ -20,4 +22,12 @@ export async function setUpTestDatabase() {
     await drop();
   });
   return { database, databaseUrl: url };
+}
+
+/** Resolves when a connection to this database is waiting for an advisory lock. */
+export async function waitForLockContention(database: Database): Promise<void> {
+  const waitingConnections = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'
+  `;
+  await vi.waitUntil(async () => (await waitingConnections.execute(database)).rows.length, 30_000);
 }
