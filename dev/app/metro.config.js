@@ -1,0 +1,8 @@
+const { resolve } = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(module.path);
+config.watchFolders = [resolve(module.path, "../..")];
+config.resolver.assetExts.push("pmtiles", "woff2");
+
+module.exports = config;
