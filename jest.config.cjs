@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   "@expo",
   "@gorhom",
   "@mapbox",
+  "@nodable",
   "@react-native",
   "d3-",
   "expo",
