@@ -2,6 +2,10 @@ import { gzipSync } from "node:zlib";
 import { encodeValue, VALUE_ENCODINGS } from "@core/valueEncoding";
 import { createValueTile, packCellFlags, writeCellCode } from "@core/valueTile";
 
+export function createCell(values, flags = {}) {
+  return { values, ageDays: 0, isDilated: false, ...flags };
+}
+
 /** Writes `values`, one per band, into one cell. */
 export function setCell(layerId, tile, cellIndex, { values, ageDays = 0, isDilated = false }) {
   tile.bands.forEach((band, bandIndex) => {

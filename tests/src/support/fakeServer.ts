@@ -4,7 +4,7 @@ import { LAYER_RAMPS } from "@core/layerRamps";
 import { LAYER_DEFINITIONS, LAYER_IDS } from "@core/layers";
 import { buildHistoryDay, buildPointSample } from "@core/pointSampler";
 import { getTileContentType } from "@core/tileKey";
-import { compressTile, createUniformTile } from "@tests/support/valueTiles";
+import { compressTile, createCell, createUniformTile } from "@tests/support/valueTiles";
 
 export const LATEST_DATE = "2027-01-08";
 
@@ -20,9 +20,7 @@ export function createLayers(latestDate = LATEST_DATE) {
   }));
 }
 
-export function createCell(values, flags = {}) {
-  return { values, ageDays: 0, isDilated: false, ...flags };
-}
+export { createCell };
 
 function createJsonResponse(body) {
   return {
