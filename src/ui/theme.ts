@@ -24,6 +24,8 @@ const LIGHT_COLORS = {
   coastline: "#B9B29F",
   water: "#C9D6DF",
   selection: "#FF6B4A",
+  marker: "#FFFFFF",
+  markerOutline: "rgba(4, 20, 36, 0.55)",
 };
 
 export type ColorRole = keyof typeof LIGHT_COLORS;
@@ -51,6 +53,8 @@ const DARK_COLORS: Record<ColorRole, string> = {
   coastline: "#46596A",
   water: "#33434F",
   selection: "#FF6B4A",
+  marker: "#FFFFFF",
+  markerOutline: "rgba(4, 20, 36, 0.55)",
 };
 
 export interface Theme {
