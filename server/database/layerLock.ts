@@ -1,27 +1,12 @@
 import type { LayerId } from "@core/layers";
-import { sql } from "kysely";
+import { withAdvisoryLock } from "./advisoryLock";
 import type { Database } from "./schema";
 
-/**
- * Waits for the layer's advisory lock and runs `operation` on the connection that holds it.
- * PostgreSQL releases the lock when that connection is lost, so an operation that publishes through
- * `connection` cannot commit without the lock.
- */
+/** Admits one writer of a layer at a time, across all processes. Publish through `connection`. */
 export function withLayerLock<Result>(
   database: Database,
   layerId: LayerId | "climatology",
   operation: (connection: Database) => Promise<Result>,
 ): Promise<Result> {
-  const lockKey = sql`hashtext(${`photic/${layerId}`})`;
-  return database.connection().execute(async (connection) => {
-    // With the default keepalive, the lock of a host that lost power is held for over two hours.
-    await sql`set tcp_keepalives_idle = 60; set tcp_keepalives_interval = 10`.execute(connection);
-    await sql`select pg_advisory_lock(${lockKey})`.execute(connection);
-    try {
-      return await operation(connection);
-    } finally {
-      // Unlocking fails only on a lost connection, and must not replace the operation's outcome.
-      await sql`select pg_advisory_unlock(${lockKey})`.execute(connection).catch(() => {});
-    }
-  });
+  return withAdvisoryLock(database, layerId, operation);
 }

@@ -1,4 +1,6 @@
+import { withAdvisoryLock } from "@server/database/advisoryLock";
 import { getConnectionOptions } from "@server/database/connection";
+import type { Database } from "@server/database/schema";
 import { describeError } from "@server/describeError";
 import type { Logger } from "@server/logger";
 import PgBoss from "pg-boss";
@@ -35,11 +37,19 @@ function getSendOptions(job: Job): PgBoss.SendOptions {
   };
 }
 
-export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+export async function openJobQueue(
+  database: Database,
+  databaseUrl: string,
+  logger: Logger,
+): Promise<JobQueue> {
   const boss = new PgBoss({ ...getConnectionOptions(databaseUrl), max: 2 });
   boss.on("error", (error) => logger.warn({ err: error }, "Job queue error"));
-  await boss.start();
-  await boss.createQueue(QUEUE_NAME, { name: QUEUE_NAME, policy: "short" });
+
+  // pg-boss deadlocks when two processes create its queues concurrently.
+  await withAdvisoryLock(database, "job-queue", async () => {
+    await boss.start();
+    await boss.createQueue(QUEUE_NAME, { name: QUEUE_NAME, policy: "short" });
+  });
 
   return {
     async enqueue(job) {

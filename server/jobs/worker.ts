@@ -24,7 +24,7 @@ export interface Worker {
 /** Enqueues the missing data, now and on the schedule, and runs one job at a time. */
 export async function startWorker(dependencies: WorkerDependencies): Promise<Worker> {
   const { databaseUrl, database, pipeline, logger } = dependencies;
-  const queue = await openJobQueue(databaseUrl, logger);
+  const queue = await openJobQueue(database, databaseUrl, logger);
   await queue.schedule(CRON_EXPRESSION, { type: "enqueueMissingData" });
   await queue.enqueue({ type: "enqueueMissingData" });
 

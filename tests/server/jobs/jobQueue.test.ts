@@ -6,7 +6,7 @@ import { sql } from "kysely";
 import { afterAll, beforeEach, expect, it } from "vitest";
 
 const { database, databaseUrl } = await setUpTestDatabase();
-const queue = await openJobQueue(databaseUrl, silentLogger);
+const queue = await openJobQueue(database, databaseUrl, silentLogger);
 
 const FIRST_DAY: Job = { type: "publishDay", layerId: "vis", date: "2027-01-06" };
 const SECOND_DAY: Job = { type: "publishDay", layerId: "vis", date: "2027-01-07" };
@@ -69,4 +69,16 @@ it("retries a failed job three times, within 2, 4 and 8 minutes", async () => {
   }
 
   expect(retryCounts).toEqual([1, 1, 1, 0]);
+});
+
+it("creates the queue when three workers start concurrently for the first time", async () => {
+  await sql`drop schema pgboss cascade`.execute(database);
+
+  const queues = await Promise.all(
+    [1, 2, 3].map(() => openJobQueue(database, databaseUrl, silentLogger)),
+  );
+  await queues[0].enqueue(FIRST_DAY);
+  await Promise.all(queues.map(({ close }) => close()));
+
+  expect(await runDueJobs()).toEqual([FIRST_DAY]);
 });
