@@ -23,6 +23,11 @@ const QUADRANT_OFFSETS = [
 /** The four cells that one cell of the parent covers, relative to the first. */
 const CHILD_CELL_OFFSETS = [0, 1, TILE_SIZE, TILE_SIZE + 1];
 
+/** V8 compiles Math.round to a branch, which is mispredicted on real data. */
+function getRoundedMean(sum: number, count: number): number {
+  return Math.floor(sum / count + 0.5);
+}
+
 function downsampleBand(
   parent: ValueTile,
   child: ValueTile,
@@ -55,8 +60,8 @@ function downsampleBand(
 
       // A code is linear in its value, so the mean of the codes encodes the mean of the values.
       const parentIndex = quadrantOffset + row * TILE_SIZE + column;
-      writeCellCode(parentBand, parentIndex, Math.round(codeSum / validCount));
-      parent.flags[parentIndex] = packCellFlags(Math.round(ageDaysSum / validCount), isDilated);
+      writeCellCode(parentBand, parentIndex, getRoundedMean(codeSum, validCount));
+      parent.flags[parentIndex] = packCellFlags(getRoundedMean(ageDaysSum, validCount), isDilated);
     }
   }
 }

@@ -9,6 +9,7 @@ import { buildBaseTile, type BaseTileInput } from "./baseTile";
 import { carryForward } from "./carryForward";
 import { buildParentTile } from "./parentTile";
 
+/** Level 6 makes tiles about a tenth smaller in three times the CPU time. */
 const GZIP_LEVEL = 3;
 const ZERO_PLANE = Buffer.alloc(TILE_CELL_COUNT);
 

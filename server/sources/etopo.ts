@@ -13,9 +13,12 @@ import type { HttpClient } from "./httpClient";
 import { getCellAxes, type SourceGrid } from "./sourceGrid";
 import type { BathymetrySource } from "./sources";
 
-/** The files of one import block, up to 35 MB each. They are held in memory, never on disk. */
-const MAX_CACHED_FILE_COUNT = 9;
-const CACHE_IDLE_TIMEOUT_MS = 30 * 60_000;
+/**
+ * A block is imported row by row, and a row of its sections overlaps at most two rows of three
+ * files. The files, up to 35 MB each, are held in memory, so a killed import leaves none on disk.
+ */
+const MAX_CACHED_FILE_COUNT = 6;
+const CACHE_TTL_MS = 60 * 60_000;
 
 /** Lists the west or south edges of the files that overlap a range of degrees. */
 function listFileEdges(startDegrees: number, endDegrees: number): number[] {
@@ -62,9 +65,8 @@ async function copyDepths(file: EtopoFile, box: BoundingBox, grid: SourceGrid): 
 export function createEtopoSource(baseUrl: string, httpClient: HttpClient): BathymetrySource {
   const fileCache = new LRUCache<string, EtopoFile, FileCorner>({
     max: MAX_CACHED_FILE_COUNT,
-    ttl: CACHE_IDLE_TIMEOUT_MS,
+    ttl: CACHE_TTL_MS,
     ttlAutopurge: true,
-    updateAgeOnGet: true,
     fetchMethod: (fileName, _staleFile, { context: corner }) =>
       httpClient.download(`${baseUrl}/${fileName}`, (bytes) => parseEtopoFile(bytes, corner)),
   });

@@ -1,12 +1,9 @@
 import { LAYER_DEFINITIONS } from "@core/layers";
 import type { Config } from "@server/config";
 import { createCopernicusClient } from "./copernicus/copernicusClient";
-import {
-  createDatasetSource,
-  createMonthlySecchiSource,
-  createOdysseaSource,
-} from "./copernicus/copernicusSources";
+import { createDatasetSource, createMonthlySecchiSource } from "./copernicus/copernicusSources";
 import { DATASETS } from "./copernicus/datasets";
+import { createTemperatureSources } from "./copernicus/temperatureSources";
 import { createEtopoSource } from "./etopo";
 import { createGibsSource } from "./gibs";
 import { createHttpClient, type HttpClientOptions } from "./httpClient";
@@ -38,10 +35,7 @@ export function createProductionSources(
     vis: createCopernicusLayer("vis", [
       createDatasetSource(client, "Secchi L3", DATASETS.secchi, DATASETS.secchiMultiYear),
     ]),
-    sst: createCopernicusLayer("sst", [
-      createOdysseaSource(client),
-      createDatasetSource(client, "OSTIA", DATASETS.ostia),
-    ]),
+    sst: createCopernicusLayer("sst", createTemperatureSources(client)),
     chl: createCopernicusLayer("chl", [
       createDatasetSource(client, "Chlorophyll L3", DATASETS.chlorophyllL3),
       createDatasetSource(

@@ -11,8 +11,6 @@ import { DayUnavailableError, findTimeIndex, listValidDates } from "./timeAxis";
 import { readGrid } from "./zarrGrid";
 import { openZarrStore } from "./zarrStore";
 
-const BEST_QUALITY_LEVEL = 5;
-
 async function readDatasetDay(
   client: CopernicusClient,
   dataset: Dataset,
@@ -45,21 +43,6 @@ export function createDatasetSource(
         if (!multiYearDataset || !(error instanceof DayUnavailableError)) throw error;
         return readDatasetDay(client, multiYearDataset, date, createGrid);
       }
-    },
-  };
-}
-
-/** Keeps only the best quality level. Lower levels include cells cooled by undetected cloud. */
-export function createOdysseaSource(client: CopernicusClient): GridSource {
-  return {
-    name: "ODYSSEA",
-    async readDay(date, createGrid) {
-      const grid = await readDatasetDay(client, DATASETS.odyssea, date, createGrid);
-      const [temperatures, qualityLevels] = grid.bands;
-      for (let index = 0; index < temperatures.length; index++) {
-        if (qualityLevels[index] !== BEST_QUALITY_LEVEL) temperatures[index] = NaN;
-      }
-      return { ...grid, bands: [temperatures] };
     },
   };
 }

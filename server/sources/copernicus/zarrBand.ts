@@ -4,14 +4,11 @@ import { z } from "zod";
 import { readChunk, type ZarrArray, type ZarrChunk } from "./zarrStore";
 
 const MAX_CONCURRENT_CHUNK_COUNT = 6;
-const ZERO_CELSIUS_KELVIN = 273.15;
-const KELVIN_PATTERN = /^(k|kelvins?)$/i;
 
 /** The CF attributes of a packed variable. */
 const packingAttributesSchema = z.object({
   scale_factor: z.number().default(1),
   add_offset: z.number().default(0),
-  units: z.coerce.string().default(""),
 });
 
 interface Packing {
@@ -30,13 +27,13 @@ interface ChunkWindow {
 }
 
 function getPacking(array: ZarrArray): Packing {
-  const { scale_factor, add_offset, units } = packingAttributesSchema.parse(array.attrs);
+  const { scale_factor, add_offset } = packingAttributesSchema.parse(array.attrs);
   const fillValue = array.fillValue ?? NaN;
   return {
     // The metadata holds a decimal number, which a float32 cell equals only after rounding.
     fillValue: array.dtype === "float32" ? Math.fround(fillValue) : fillValue,
     scale: scale_factor,
-    offset: KELVIN_PATTERN.test(units) ? add_offset - ZERO_CELSIUS_KELVIN : add_offset,
+    offset: add_offset,
   };
 }
 
@@ -60,8 +57,8 @@ function unpackChunk(
 }
 
 /**
- * Writes the valid cells of one latitude/longitude plane of `array` to `band`, with temperatures
- * in °C. `planeIndices` selects the plane along each dimension before the last two.
+ * Writes the valid cells of one latitude/longitude plane of `array` to `band`. `planeIndices`
+ * selects the plane along each dimension before the last two.
  */
 export async function readBand(
   array: ZarrArray,

@@ -9,14 +9,8 @@ const blosc = (await registry.get("blosc")()).fromConfig(COMPRESSOR);
 /** Returns a variable's value at a position, or NaN for no data. */
 export type Field = (lat: number, lon: number) => number;
 
-export const FLOAT32_PACKING = { dtype: "<f4", fillValue: -999, scale: 1, offset: 0, units: "m" };
-export const KELVIN_PACKING = {
-  dtype: "<i2",
-  fillValue: -32768,
-  scale: 0.01,
-  offset: 273.15,
-  units: "kelvin",
-};
+export const FLOAT32_PACKING = { dtype: "<f4", fillValue: -999, scale: 1, offset: 0 };
+export const KELVIN_PACKING = { dtype: "<i2", fillValue: -32768, scale: 0.01, offset: 273.15 };
 
 export interface StoreLayout {
   axes: GridAxes;
@@ -107,7 +101,6 @@ export async function buildZarrStore(
       _ARRAY_DIMENSIONS: ["time", ...Object.keys(coordinates)],
       scale_factor: packing.scale,
       add_offset: packing.offset,
-      units: variableIndex === 0 ? packing.units : undefined,
     });
     timeSteps.forEach((fields, timeIndex) => {
       for (const [chunkKey, bytes] of planes.get(fields[variableIndex]) ?? []) {
