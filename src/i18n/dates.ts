@@ -29,3 +29,13 @@ export function formatDateAge(date: DataDate): string {
   if (dayCount <= 0) return t("common.dates.today");
   return dayCount === 1 ? t("common.dates.yesterday") : t("common.dates.daysAgo", { dayCount });
 }
+
+/** "June" for a `monthIndex` of 5. */
+export function formatMonth(monthIndex: number): string {
+  return dayjs().month(monthIndex).format("MMMM");
+}
+
+/** "Jun" for a `monthIndex` of 5. */
+export function formatShortMonth(monthIndex: number): string {
+  return dayjs().month(monthIndex).format("MMM");
+}
