@@ -1,11 +1,13 @@
 import { Stack } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "./theme";
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
+  /** Only iOS has large titles. */
+  hasLargeTitle?: boolean;
   /** `IconButton`s at the end of the native header. */
   headerActions?: ReactNode;
   /** The main action, fixed above the home indicator. */
@@ -27,13 +29,18 @@ export const SCREEN_SCROLL_PROPS = {
 } satisfies ScrollViewProps;
 
 /** A native stack screen whose first child is its own list or scroll view. */
-export function Screen({ title, headerActions, footer, children }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { title, hasLargeTitle = true, headerActions, footer, children } = props;
   const insets = useSafeAreaInsets();
   const renderHeaderActions = () => <View style={styles.headerActions}>{headerActions}</View>;
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <Stack.Screen
-        options={{ title, headerRight: headerActions ? renderHeaderActions : undefined }}
+        options={{
+          title,
+          headerLargeTitleEnabled: hasLargeTitle && Platform.OS === "ios",
+          headerRight: headerActions ? renderHeaderActions : undefined,
+        }}
       />
       {children}
       {footer && <View style={styles.footer}>{footer}</View>}

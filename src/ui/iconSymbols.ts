@@ -18,6 +18,7 @@ export const ICON_SYMBOLS = {
   delete: ["trash", "delete"],
   download: ["arrow.down.to.line", "download"],
   edit: ["pencil", "edit"],
+  externalLink: ["arrow.up.right", "arrow_outward"],
   grid: ["square.grid.3x3", "grid_on"],
   help: ["questionmark.circle", "help"],
   history: ["clock.arrow.circlepath", "history"],
@@ -35,15 +36,18 @@ export const ICON_SYMBOLS = {
   refresh: ["arrow.clockwise", "refresh"],
   satellite: ["antenna.radiowaves.left.and.right", "satellite_alt"],
   saveSite: ["bookmark", "bookmark_add"],
+  search: ["magnifyingglass", "search"],
   settings: ["gearshape", "settings"],
   share: ["square.and.arrow.up", "share"],
   sites: ["bookmark", "bookmarks"],
+  storage: ["internaldrive", "storage"],
   target: ["scope", "my_location"],
   temperature: ["thermometer.medium", "thermostat"],
   unchecked: ["circle", "radio_button_unchecked"],
   visibility: ["eye", "visibility"],
   warning: ["exclamationmark.triangle", "warning"],
   world: ["globe", "public"],
+  zoomIn: ["plus.magnifyingglass", "zoom_in"],
 } as const satisfies Record<string, readonly [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof ICON_SYMBOLS;
