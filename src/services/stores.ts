@@ -1,8 +1,11 @@
 import { createChartStores } from "@/chart/chartStores";
 import { createOfflineStores } from "@/offline/offlineStores";
 import { createSiteStores } from "@/sites/siteStores";
-import { createBaseStores } from "./baseStores";
+import { createBaseStores, type BaseStores } from "./baseStores";
 import type { Services } from "./services";
+
+/** What the chart and site stores are built on. */
+export type DataStores = BaseStores & Awaited<ReturnType<typeof createOfflineStores>>;
 
 /** Loads the app's state. It waits for small stored records, and never for the network. */
 export async function createStores(services: Services, signal: AbortSignal) {

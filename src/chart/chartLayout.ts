@@ -1,0 +1,10 @@
+/** Text that floats over the chart grows less with the font scale, or it would hide the chart. */
+export const MAX_FLOATING_FONT_SCALE = 1.3;
+
+export const CONTROL_SIZE = 48;
+
+/** Keeps the floating panels from stretching across a tablet. */
+export const MAX_PANEL_WIDTH = 480;
+
+/** The height of chart that stays visible between the status bar and a fully open sheet. */
+export const MIN_VISIBLE_CHART_HEIGHT = 120;

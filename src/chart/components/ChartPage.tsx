@@ -1,0 +1,54 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
+import { useStores } from "@/services/storesContext";
+import { GlassPanel } from "@/ui/GlassPanel";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import { MAX_FLOATING_FONT_SCALE } from "../chartLayout";
+import { usePageState } from "../hooks/usePageState";
+
+/** A page whose script never starts cannot report its own failure. */
+const LOAD_TIMEOUT_MS = 30_000;
+
+export function ChartPage() {
+  const { t } = useTranslation();
+  const { services, chartPage, chartBridge } = useStores();
+  const { attachHost, handleFailure } = chartPage;
+  const { status, hostKey, isForeground } = useSnapshot(chartPage.state);
+  usePageState();
+
+  useEffect(() => {
+    if (status !== "loading" || !isForeground) return;
+    const reason = `pageReady did not arrive within ${LOAD_TIMEOUT_MS} ms`;
+    const timer = setTimeout(() => handleFailure(reason), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, hostKey, isForeground, handleFailure]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <services.ChartHost
+        key={hostKey}
+        ref={attachHost}
+        onMessage={chartBridge.handlePageMessage}
+        onFailure={handleFailure}
+      />
+      {status === "loading" && (
+        <View style={[StyleSheet.absoluteFill, styles.center]}>
+          <GlassPanel style={styles.loading}>
+            <ActivityIndicator />
+            <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
+              {t("chart.loading")}
+            </Text>
+          </GlassPanel>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignItems: "center", justifyContent: "center" },
+  loading: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.md },
+});

@@ -1,0 +1,17 @@
+import { StyleSheet } from "react-native";
+import { Touchable, type TouchableProps } from "@/ui/Touchable";
+import { CONTROL_SIZE } from "../chartLayout";
+
+/** One button of a glass control group. `label` is its accessibility label. */
+export function ControlButton({ label, ...props }: TouchableProps & { label: string }) {
+  return <Touchable aria-label={label} style={styles.button} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: CONTROL_SIZE,
+    height: CONTROL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

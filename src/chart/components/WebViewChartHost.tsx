@@ -1,0 +1,57 @@
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import { WebView } from "react-native-webview";
+import chartPageAsset from "@assets/generated/chart-page.html";
+import { loadBundledFile } from "../bundledFile";
+import type { ChartHostProps } from "../chartHost";
+
+/** Gives the page an origin for its blob workers. RFC 2606 reserves `.invalid`: it never resolves. */
+const PAGE_URL = "https://chart.photic.invalid/";
+
+export function WebViewChartHost({ ref, onMessage, onFailure }: ChartHostProps) {
+  const webViewRef = useRef<WebView>(null);
+  const [html, setHtml] = useState<string | null>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({ postMessage: (json) => webViewRef.current?.postMessage(json) }),
+    [],
+  );
+
+  useEffect(() => {
+    loadBundledFile(chartPageAsset)
+      .then((file) => file.text())
+      .then(setHtml, (error: unknown) => onFailure(String(error)));
+  }, [onFailure]);
+
+  if (html === null) return null;
+  return (
+    <WebView
+      ref={webViewRef}
+      source={{ html, baseUrl: PAGE_URL }}
+      // The library opens a URL outside this list in the system browser, without asking the guard.
+      originWhitelist={["*"]}
+      onShouldStartLoadWithRequest={({ url }) => url === PAGE_URL}
+      // On Android a second window would load without passing the guard.
+      setSupportMultipleWindows={false}
+      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+      onError={({ nativeEvent }) => onFailure(nativeEvent.description)}
+      onContentProcessDidTerminate={() => onFailure("the WebView content process terminated")}
+      onRenderProcessGone={() => onFailure("the WebView render process terminated")}
+      // The page recognises every gesture itself.
+      scrollEnabled={false}
+      bounces={false}
+      overScrollMode="never"
+      setBuiltInZoomControls={false}
+      allowsLinkPreview={false}
+      textInteractionEnabled={false}
+      // An inset would move the centre of the page away from the crosshair.
+      automaticallyAdjustContentInsets={false}
+      style={styles.webView}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  webView: { backgroundColor: "transparent" },
+});

@@ -1,0 +1,26 @@
+import { proxy, ref } from "valtio";
+import type { Position } from "@core/geography";
+
+type ChartSheet =
+  { kind: "readout"; position: Position } | { kind: "layers" } | { kind: "download" };
+
+/** The one sheet that is open over the chart. */
+export function createSheetStore() {
+  const state = proxy<{ sheet: ChartSheet | null }>({ sheet: null });
+
+  function openSheet(sheet: ChartSheet): void {
+    state.sheet = ref(sheet);
+  }
+
+  function openReadout(position: Position): void {
+    openSheet({ kind: "readout", position });
+  }
+
+  function closeSheet(): void {
+    state.sheet = null;
+  }
+
+  return { state, openSheet, openReadout, closeSheet };
+}
+
+export type SheetStore = ReturnType<typeof createSheetStore>;

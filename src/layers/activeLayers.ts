@@ -1,0 +1,90 @@
+import { proxy, subscribe } from "valtio";
+import type { CameraStore } from "@/chart/cameraStore";
+import { canPickDate, canUseLayer } from "@/premium/accessRules";
+import type { DataStores } from "@/services/stores";
+import type { DataDate } from "@core/dataDates";
+import type { DatedLayerId } from "@core/layers";
+import { findPublishedDate } from "./layerDates";
+import type { LayerSelection } from "./layerSelection";
+
+export interface ActiveLayersState {
+  overlayId: DatedLayerId;
+  /** The day that the user picked, while the entitlement allows it. */
+  pickedDate: DataDate | undefined;
+  /** The overlay's date when no day is picked. */
+  defaultDate: DataDate | null;
+  overlayDate: DataDate | null;
+  /** The date of the contours, whichever overlay is active. */
+  visibilityDate: DataDate | null;
+}
+
+/** Derives the drawn overlay and dates from the selection, the entitlement and the connection. */
+export function createActiveLayers(
+  { catalog, premium, connectivity, tileCache }: DataStores,
+  selection: LayerSelection,
+  view: CameraStore["view"],
+) {
+  const lastCachedDates = new Map<DatedLayerId, DataDate>();
+
+  function getDefaultDate(layerId: DatedLayerId): DataDate | null {
+    const latestDate = catalog.findLayer(layerId)?.latestDate ?? null;
+    // Until the first probe ends, the link may be one that never answers.
+    const isOnline = connectivity.state.hasProbed && !connectivity.state.isOffline;
+    if (isOnline || !view.bounds) return latestDate;
+
+    const cachedDate = tileCache.findCachedDate(layerId, {
+      bounds: view.bounds,
+      zoom: view.camera.zoom,
+    });
+    if (cachedDate) lastCachedDates.set(layerId, cachedDate);
+    // An uncached view keeps the previous date, so that cached tiles reappear during the pan back.
+    return lastCachedDates.get(layerId) ?? latestDate;
+  }
+
+  function getPickedDate(overlayId: DatedLayerId): DataDate | undefined {
+    const { pickedDate } = selection.session;
+    const layer = catalog.findLayer(overlayId);
+    if (!pickedDate || !layer?.latestDate || !findPublishedDate(layer, pickedDate))
+      return undefined;
+    return canPickDate(pickedDate, layer.latestDate, premium.state.isPremium)
+      ? pickedDate
+      : undefined;
+  }
+
+  function deriveState(): ActiveLayersState {
+    const selectedId = selection.state.overlayId;
+    const overlayId = canUseLayer(selectedId, premium.state.isPremium) ? selectedId : "vis";
+    const pickedDate = getPickedDate(overlayId);
+    const getLayerDate = (layerId: DatedLayerId) => {
+      const layer = catalog.findLayer(layerId);
+      return pickedDate && layer ? findPublishedDate(layer, pickedDate) : getDefaultDate(layerId);
+    };
+    return {
+      overlayId,
+      pickedDate,
+      defaultDate: getDefaultDate(overlayId),
+      overlayDate: getLayerDate(overlayId),
+      visibilityDate: getLayerDate("vis"),
+    };
+  }
+
+  const state = proxy(deriveState());
+  const inputs = [
+    selection.state,
+    selection.session,
+    view,
+    catalog.state,
+    premium.state,
+    connectivity.state,
+    tileCache.state,
+  ];
+  // valtio ignores the assignment of an equal value, so a pan that changes no date renders nothing.
+  for (const input of inputs) subscribe(input, () => Object.assign(state, deriveState()));
+
+  /** Picking the default date clears the pick, so that the chart follows new days again. */
+  function pickDate(date: DataDate): void {
+    selection.setPickedDate(date === state.defaultDate ? undefined : date);
+  }
+
+  return { state, pickDate };
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { useSnapshot } from "valtio";
+import { useIsPremium } from "@/premium/hooks/useIsPremium";
+import { usePaywall } from "@/premium/hooks/usePaywall";
+import { useStores } from "@/services/storesContext";
+import { playHapticTick } from "@/ui/haptics";
+import { MIN_TOUCH_SIZE } from "@/ui/theme";
+import { useLayer } from "../hooks/useLayer";
+import { useScrubGesture } from "../hooks/useScrubGesture";
+import { listScrubberDays, type ScrubberDay } from "../layerDates";
+import { ScrubberDayButton } from "./ScrubberDayButton";
+
+export function DateScrubber({ width }: { width: number }) {
+  const { activeLayers } = useStores();
+  const { overlayId, overlayDate, defaultDate } = useSnapshot(activeLayers.state);
+  const layer = useLayer(overlayId);
+  const isPremium = useIsPremium();
+  const openPaywall = usePaywall();
+  const days = layer ? listScrubberDays(layer, defaultDate, isPremium) : [];
+  const dayWidth = width / Math.floor(width / MIN_TOUCH_SIZE);
+
+  function pickDay({ date }: ScrubberDay): void {
+    playHapticTick();
+    activeLayers.pickDate(date);
+  }
+
+  function handleScrub(dayIndex: number): void {
+    if (days[dayIndex].availability === "available") pickDay(days[dayIndex]);
+  }
+
+  function handlePress(day: ScrubberDay): void {
+    if (day.availability === "locked") openPaywall(() => pickDay(day));
+    else pickDay(day);
+  }
+
+  const { gesture, stripStyle } = useScrubGesture({
+    dayCount: days.length,
+    dayWidth,
+    viewportWidth: width,
+    selectedIndex: days.findIndex(({ date }) => date === overlayDate),
+    onScrub: handleScrub,
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={styles.viewport}>
+        <Animated.View style={[styles.strip, { width: days.length * dayWidth }, stripStyle]}>
+          {days.map((day) => (
+            <ScrubberDayButton
+              key={day.date}
+              day={day}
+              width={dayWidth}
+              isSelected={day.date === overlayDate}
+              onPress={() => handlePress(day)}
+            />
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: "hidden" },
+  strip: { flexDirection: "row" },
+});

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
+import { formatShortDate } from "@/i18n/dates";
+import { formatVisibility, markApproximate } from "@/i18n/quantities";
+import { useStores } from "@/services/storesContext";
+import { useUnits } from "@/settings/useUnits";
+import { InlineNotice } from "@/ui/InlineNotice";
+import { QuantityText } from "@/ui/QuantityText";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import type { PointReadout } from "../pointReadout";
+import { formatReportRange, getVisibilityQuality, isSeabedVisible } from "../visibilityNotes";
+import { QualityChip } from "./QualityChip";
+import { VisibilityScale } from "./VisibilityScale";
+
+export function VisibilityFigure({ readout, visM }: { readout: PointReadout; visM: number }) {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { visibilityDate } = useSnapshot(useStores().activeLayers.state);
+  const { sample } = readout;
+  const quality = getVisibilityQuality(readout);
+  const reportRange = formatReportRange(visM, units);
+  return (
+    <>
+      <View style={styles.figure}>
+        <View>
+          <Text variant="caption">{t("readout.fields.vis")}</Text>
+          <QuantityText
+            variant="display"
+            quantity={markApproximate(formatVisibility(visM, units), quality !== "satellite")}
+          />
+        </View>
+        <QualityChip quality={quality} />
+      </View>
+      <VisibilityScale visM={visM} />
+      {reportRange && <Text variant="secondary">{reportRange}</Text>}
+      {visibilityDate && sample.date < visibilityDate && (
+        <InlineNotice icon="history">
+          {t("readout.olderDate", { date: formatShortDate(sample.date) })}
+        </InlineNotice>
+      )}
+      {isSeabedVisible(sample) && (
+        <InlineNotice icon="warning" color="warning">
+          {t("readout.shallowWater")}
+        </InlineNotice>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.xs,
+  },
+});

@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+import { useSnapshot } from "valtio";
+import { logger } from "@/services/logger";
+import { useStores } from "@/services/storesContext";
+import type { PointSample } from "@core/apiSchemas";
+import { loadClearestNearby, type ClearestNearby } from "../clearestNearby";
+
+export function useClearestNearby({ lat, lon, visM }: PointSample): ClearestNearby | null {
+  const stores = useStores();
+  const { pickedDate } = useSnapshot(stores.activeLayers.state);
+  const { isOffline, hasProbed } = useSnapshot(stores.connectivity.state);
+  const [nearby, setNearby] = useState<ClearestNearby | null>(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadClearestNearby(stores, { lat, lon }, visM, pickedDate).then(
+      (result) => {
+        if (isCurrent) setNearby(result);
+      },
+      (error: unknown) => logger.warn("the nearby search failed", error),
+    );
+    return () => {
+      isCurrent = false;
+      setNearby(null);
+    };
+  }, [stores, lat, lon, visM, pickedDate, isOffline, hasProbed]);
+
+  return nearby;
+}

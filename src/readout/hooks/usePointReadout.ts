@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+import { useSnapshot } from "valtio";
+import { useIsPremium } from "@/premium/hooks/useIsPremium";
+import { useStores } from "@/services/storesContext";
+import type { Position } from "@core/geography";
+import { loadPointReadout, type PointReadout } from "../pointReadout";
+
+/** Keeps the previous readout until the next one is read, so that the sheet does not flash. */
+export function usePointReadout(position: Position) {
+  const stores = useStores();
+  const { pickedDate, overlayDate } = useSnapshot(stores.activeLayers.state);
+  const { isOffline } = useSnapshot(stores.connectivity.state);
+  const isPremium = useIsPremium();
+  const [readout, setReadout] = useState<PointReadout | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void loadPointReadout(stores, {
+      position,
+      pickedDate,
+      signal: controller.signal,
+      onReadout: setReadout,
+    });
+    return () => controller.abort();
+  }, [stores, position, pickedDate, overlayDate, isOffline, isPremium, retryCount]);
+
+  return { readout, retryRequest: () => setRetryCount(retryCount + 1) };
+}
