@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   "geolib",
   "internmap",
   "p-limit",
+  "p-queue",
+  "p-timeout",
   "pbf",
   "react-native",
   "standard-navigation",
