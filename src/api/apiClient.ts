@@ -10,7 +10,7 @@ import {
 import type { DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import { parseTileResponse, TILE_STATUS_CODES, type FetchedTile } from "./tileResponse";
+import { isValidTileResponse, parseTileResponse, type FetchedTile } from "./tileResponse";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const RETRY_COUNT = 3;
@@ -18,7 +18,8 @@ export const RETRY_COUNT = 3;
 function isTransientError(error: AxiosError): boolean {
   const status = error.response?.status;
   if (isCancel(error)) return false;
-  return status === undefined || status === 429 || status >= 500;
+  // An error has the status 200 when a tile's body was truncated or replaced in transit.
+  return status === undefined || status === 200 || status === 429 || status >= 500;
 }
 
 /** Every method rejects when the server is unreachable or its response is invalid. */
@@ -66,11 +67,13 @@ export function createApiClient({
   ): Promise<FetchedTile> {
     const response = await http.get<ArrayBuffer>(`/tiles/${formatTilePath(key)}`, {
       responseType: "arraybuffer",
-      validateStatus: (status) => TILE_STATUS_CODES.includes(status),
       signal,
-      "axios-retry": { onRetry },
+      "axios-retry": {
+        validateResponse: (candidate) => isValidTileResponse(key.layerId, candidate),
+        onRetry,
+      },
     });
-    return parseTileResponse(key.layerId, response);
+    return parseTileResponse(response);
   }
 
   return { fetchLayers, fetchPoint, fetchSiteHistory, fetchSiteClimatology, fetchTile };

@@ -2,9 +2,7 @@ import type { AxiosResponse } from "axios";
 import type { LayerId } from "@core/layers";
 import { getTileContentType } from "@core/tileKey";
 import { VALUE_ENCODINGS } from "@core/valueEncoding";
-import { hasValueTileFraming, InvalidTileError } from "@core/valueTile";
-
-export const TILE_STATUS_CODES = [200, 204, 404];
+import { hasValueTileFraming } from "@core/valueTile";
 
 export type FetchedTile =
   | { status: "loaded"; bytes: Uint8Array }
@@ -26,24 +24,20 @@ function hasTileFraming(layerId: LayerId, bytes: Uint8Array): boolean {
     : hasValueTileFraming(bytes, VALUE_ENCODINGS[layerId].bandCount);
 }
 
-/** Throws `InvalidTileError` for a captive portal's page and for an empty or truncated body. */
-export function parseTileResponse(
+/** False for an error status, a captive portal's page, and an empty or truncated body. */
+export function isValidTileResponse(
   layerId: LayerId,
-  response: AxiosResponse<ArrayBuffer>,
-): FetchedTile {
-  if (response.status === 204) return { status: "empty" };
-  if (response.status === 404) return { status: "notPublished" };
+  { status, headers, data }: AxiosResponse<ArrayBuffer>,
+): boolean {
+  if (status !== 200) return status === 204 || status === 404;
+  return (
+    String(headers["content-type"]).startsWith(getTileContentType(layerId)) &&
+    hasTileFraming(layerId, new Uint8Array(data))
+  );
+}
 
-  const contentType = String(response.headers["content-type"]);
-  const expectedContentType = getTileContentType(layerId);
-  if (!contentType.startsWith(expectedContentType)) {
-    throw new InvalidTileError(
-      `content-type must be ${expectedContentType}, received ${contentType}`,
-    );
-  }
-  const bytes = new Uint8Array(response.data);
-  if (!hasTileFraming(layerId, bytes)) {
-    throw new InvalidTileError(`body of ${bytes.length} bytes is not a complete ${layerId} tile`);
-  }
-  return { status: "loaded", bytes };
+export function parseTileResponse({ status, data }: AxiosResponse<ArrayBuffer>): FetchedTile {
+  if (status === 204) return { status: "empty" };
+  if (status === 404) return { status: "notPublished" };
+  return { status: "loaded", bytes: new Uint8Array(data) };
 }

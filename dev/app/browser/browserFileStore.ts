@@ -1,3 +1,4 @@
+import { fromByteArray } from "base64-js";
 import type { DirectoryEntry, FileStore } from "@/offline/fileStore";
 
 async function replaceNotFound<Result>(operation: Promise<Result>, fallback: Result) {
@@ -33,6 +34,11 @@ export function createBrowserFileStore(rootName: string): FileStore {
     return new Uint8Array(await file.arrayBuffer());
   }
 
+  async function readFile<Content>(path: string, encode: (bytes: Uint8Array) => Content) {
+    const bytes = await replaceNotFound<Uint8Array | null>(readBytes(path), null);
+    return bytes && { content: encode(bytes), sizeBytes: bytes.length };
+  }
+
   async function writeBytes(path: string, bytes: Uint8Array) {
     const { directory, fileName } = await openParentDirectory(path, true);
     const stream = await (
@@ -42,7 +48,7 @@ export function createBrowserFileStore(rootName: string): FileStore {
     await stream.close();
   }
 
-  async function deleteFile(path: string) {
+  async function deleteEntry(path: string) {
     const { directory, fileName } = await openParentDirectory(path);
     await directory.removeEntry(fileName);
   }
@@ -61,9 +67,11 @@ export function createBrowserFileStore(rootName: string): FileStore {
   }
 
   return {
-    readBytes: (path) => replaceNotFound<Uint8Array | null>(readBytes(path), null),
+    readBytes: (path) => readFile(path, (bytes) => bytes),
+    readBase64: (path) => readFile(path, fromByteArray),
     writeBytes,
-    deleteFile: (path) => replaceNotFound(deleteFile(path), undefined),
+    deleteFile: (path) => replaceNotFound(deleteEntry(path), undefined),
+    deleteDirectory: deleteEntry,
     listDirectory: (path) => replaceNotFound(listDirectory(path), []),
   };
 }

@@ -1,0 +1,78 @@
+import type { LimitFunction } from "p-limit";
+import { formatTilePath, tileKeySchema, type TileKey } from "@core/tileKey";
+import type { FileStore } from "../fileStore";
+import { createBatchYielder } from "./fileBatches";
+import type { TileIndex } from "./tileIndex";
+
+interface ReconciliationContext {
+  index: TileIndex;
+  files: FileStore;
+  /** Excludes every other change to the files. */
+  runExclusive: LimitFunction;
+  getCapBytes(): number;
+  signal: AbortSignal;
+}
+
+function parseTilePath(filePath: string): TileKey | null {
+  const segments = filePath.split("/");
+  const [layerId] = segments;
+  const [z, x, y] = segments.slice(-3).map(Number);
+  const date = layerId === "bathy" ? null : segments[1];
+  const { data: key } = tileKeySchema.safeParse({ layerId, date, z, x, y });
+  return key && formatTilePath(key) === filePath ? key : null;
+}
+
+/**
+ * Makes the index agree with the disk. The index is saved in batches, so after a crash it can lack
+ * the newest files and still list deleted ones. A restored Android backup has no files at all.
+ */
+export async function reconcileIndex(context: ReconciliationContext): Promise<void> {
+  const { index, files, runExclusive, getCapBytes, signal } = context;
+  const yieldAfterBatch = createBatchYielder();
+  const initialTiles = index.listTiles();
+  const listedPaths = new Set<string>();
+
+  async function reconcileFile(filePath: string, sizeBytes: number): Promise<void> {
+    listedPaths.add(filePath);
+    const tile = index.findTile(filePath);
+    if (tile?.bytes === sizeBytes) return;
+
+    // Files are written atomically, so one that the index lacks is a complete tile.
+    const key = tile || sizeBytes === 0 ? null : parseTilePath(filePath);
+    if (key && index.getTotalBytes() + sizeBytes <= getCapBytes()) {
+      index.addTile(key, sizeBytes);
+    } else {
+      index.removeTile(filePath);
+      await files.deleteFile(filePath);
+    }
+  }
+
+  async function reconcileDirectory(path: string): Promise<void> {
+    if (signal.aborted) return;
+    const isRoot = path === "";
+    const prefix = isRoot ? "" : `${path}/`;
+    const entries = await runExclusive(async () => {
+      const listedEntries = await files.listDirectory(path);
+      if (listedEntries.length === 0 && !isRoot) await files.deleteDirectory(path);
+      for (const entry of listedEntries) {
+        if (entry.kind === "file") await reconcileFile(prefix + entry.name, entry.sizeBytes);
+      }
+      return listedEntries;
+    });
+    await yieldAfterBatch(entries.length);
+    for (const entry of entries) {
+      if (entry.kind === "directory") await reconcileDirectory(prefix + entry.name);
+    }
+  }
+
+  await reconcileDirectory("");
+  for (const { filePath, bytes } of initialTiles) {
+    if (signal.aborted) return;
+    if (bytes === 0 || listedPaths.has(filePath)) continue;
+    // The tile may have been fetched again after its directory was listed.
+    await runExclusive(async () => {
+      if (!(await files.readBytes(filePath))) index.removeTile(filePath);
+    });
+    await yieldAfterBatch(1);
+  }
+}

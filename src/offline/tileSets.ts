@@ -1,0 +1,27 @@
+import type { Snapshot } from "valtio";
+import type { LayerCatalog } from "@/layers/layerCatalog";
+import { canUseLayer } from "@/premium/accessRules";
+import type { Layer } from "@core/apiSchemas";
+import type { DataDate } from "@core/dataDates";
+import { LAYER_DEFINITIONS, type LayerId } from "@core/layers";
+import type { TileSet } from "./tileRanges";
+
+export function getMaxZoom(catalog: LayerCatalog, layerId: LayerId): number {
+  return (catalog.findLayer(layerId) ?? LAYER_DEFINITIONS[layerId]).maxZoom;
+}
+
+/** Lists each entitled layer on its newest day, or on its newest day up to `lastDate`. */
+export function listEntitledTileSets(
+  layers: Snapshot<Layer[]>,
+  isPremium: boolean,
+  lastDate?: DataDate | null,
+): TileSet[] {
+  return layers
+    .filter((layer) => canUseLayer(layer.id, isPremium))
+    .map(({ id, latestDate, publishedDates, maxZoom }) => ({
+      layerId: id,
+      date: lastDate ? (publishedDates.findLast((date) => date <= lastDate) ?? null) : latestDate,
+      maxZoom,
+    }))
+    .filter(({ layerId, date }) => layerId === "bathy" || date !== null);
+}

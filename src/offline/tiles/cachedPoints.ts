@@ -1,0 +1,99 @@
+import { orderBy, range } from "es-toolkit";
+import { canUseLayer } from "@/premium/accessRules";
+import type { BaseStores } from "@/services/baseStores";
+import type { PointSample } from "@core/apiSchemas";
+import { addDays, type DataDate } from "@core/dataDates";
+import type { Position } from "@core/geography";
+import { VALUE_LAYER_IDS, type ValueLayerId } from "@core/layers";
+import { buildPointSample, sampleCell, type PointCells } from "@core/pointSampler";
+import { locateCell } from "@core/valueGrid";
+import { MAX_AGE_DAYS } from "@core/valueTile";
+import type { TileCache } from "../cache/tileCache";
+import { getMaxZoom } from "../tileSets";
+import type { ValueTileKey, ValueTiles } from "./valueTiles";
+
+export interface CachedPoint {
+  sample: PointSample;
+  /** The layers that were read from a tile below their `maxZoom`. */
+  coarseLayerIds: ValueLayerId[];
+  /** The entitled layers without a cached tile at the position. */
+  uncachedLayerIds: ValueLayerId[];
+}
+
+interface CachedPointOptions {
+  pickedDate?: DataDate | null;
+  layerIds?: readonly ValueLayerId[];
+}
+
+interface CachedPointDependencies extends Pick<BaseStores, "catalog" | "connectivity" | "premium"> {
+  tileCache: TileCache;
+  valueTiles: ValueTiles;
+}
+
+/** The offline counterpart of `GET /point`. It never uses the network. */
+export function createCachedPoints(dependencies: CachedPointDependencies) {
+  const { catalog, connectivity, premium, tileCache, valueTiles } = dependencies;
+
+  function listUsableDates(layerId: ValueLayerId, pickedDate?: DataDate): (DataDate | null)[] {
+    if (layerId === "bathy") return [null];
+    const dates = tileCache.listDates(layerId);
+    if (!pickedDate) return dates;
+
+    const firstDate = addDays(pickedDate, -MAX_AGE_DAYS);
+    return dates.filter((date) => date >= firstDate && date <= pickedDate);
+  }
+
+  /** Lists the cached tiles that contain `position`, best first. */
+  function listCandidateKeys(layerId: ValueLayerId, position: Position, pickedDate?: DataDate) {
+    const dates = listUsableDates(layerId, pickedDate);
+    const keys = range(getMaxZoom(catalog, layerId) + 1)
+      .map((zoom) => locateCell(position, zoom).tile)
+      .flatMap(({ z, x, y }) => dates.map((date): ValueTileKey => ({ layerId, date, z, x, y })))
+      .filter(tileCache.findTile);
+
+    // The order follows the chart, which falls back to a finer, older day only without a server.
+    const { hasProbed, isOffline } = connectivity.state;
+    const isDateFixed = pickedDate !== undefined || (hasProbed && !isOffline);
+    return orderBy(keys, isDateFixed ? ["date", "z"] : ["z", "date"], ["desc"]);
+  }
+
+  async function readLayerCell(layerId: ValueLayerId, position: Position, pickedDate?: DataDate) {
+    for (const key of listCandidateKeys(layerId, position, pickedDate)) {
+      const tile = await valueTiles.readValueTile(key, { isCacheOnly: true });
+      if (tile === "unavailable") continue;
+      const { cellIndex } = locateCell(position, key.z);
+      return { key, cell: tile === "empty" ? null : sampleCell(layerId, tile, cellIndex) };
+    }
+    return null;
+  }
+
+  async function readCachedPoint(
+    position: Position,
+    options: CachedPointOptions = {},
+  ): Promise<CachedPoint> {
+    await tileCache.indexLoaded;
+    const pickedDate = options.pickedDate ?? undefined;
+    const cells: PointCells = {};
+    const coarseLayerIds: ValueLayerId[] = [];
+    const uncachedLayerIds: ValueLayerId[] = [];
+
+    for (const layerId of options.layerIds ?? VALUE_LAYER_IDS) {
+      if (!canUseLayer(layerId, premium.state.isPremium)) continue;
+      const reading = await readLayerCell(layerId, position, pickedDate);
+      if (!reading) {
+        uncachedLayerIds.push(layerId);
+        continue;
+      }
+      const { key, cell } = reading;
+      if (key.z < getMaxZoom(catalog, layerId)) coarseLayerIds.push(layerId);
+      if (layerId === "bathy") cells.bathy = cell;
+      else if (key.date) cells[layerId] = { tileDate: key.date, cell };
+    }
+    const sample = buildPointSample(position, cells, pickedDate);
+    return { sample, coarseLayerIds, uncachedLayerIds };
+  }
+
+  return { readCachedPoint };
+}
+
+export type CachedPoints = ReturnType<typeof createCachedPoints>;
