@@ -51,7 +51,10 @@ function SheetContent({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   return (
-    <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       {children}
     </BottomSheetScrollView>
   );
@@ -91,6 +94,7 @@ export function ModalSheet({ onClose, children }: SheetProps) {
       {...commonProps}
       ref={sheetRef}
       stackBehavior="push"
+      keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       onDismiss={onClose}
     >

@@ -1,4 +1,4 @@
-import { useState, type Ref } from "react";
+import { useState, type ComponentType, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { InlineNotice } from "./InlineNotice";
 import { Text } from "./Text";
@@ -8,9 +8,18 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
   errorMessage?: string;
+  /** A field inside a sheet passes `BottomSheetTextInput`. */
+  InputComponent?: ComponentType<TextInputProps>;
 }
 
-export function TextField({ label, errorMessage, style, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  errorMessage,
+  InputComponent = TextInput,
+  style,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.divider;
@@ -20,7 +29,7 @@ export function TextField({ label, errorMessage, style, onBlur, ...props }: Text
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <TextInput
+      <InputComponent
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}

@@ -19,6 +19,8 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 // The Android implementation loads a font and then sets state, after the test may have ended.
 jest.mock("expo-symbols", () => ({ SymbolView: "SymbolView" }));
+// The native module is mocked to return undefined.
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
 logger.disable();
 

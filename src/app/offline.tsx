@@ -1,0 +1,1 @@
+export { OfflineRegionsScreen as default } from "@/offline/components/OfflineRegionsScreen";

@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+
+interface AreaRowProps extends PropsWithChildren {
+  name: string;
+  status: string;
+  hasProblem?: boolean;
+  thumbnail: ReactNode;
+  /** A button at the end of the row, in place of the "more" icon. */
+  action?: ReactNode;
+  onPress(): void;
+}
+
+/** A downloaded region or a viewed area. `children` go between its name and its status. */
+export function AreaRow(props: AreaRowProps) {
+  const { name, status, hasProblem, thumbnail, action, onPress, children } = props;
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label={`${name}, ${status}`} onPress={onPress} style={styles.summary}>
+        {thumbnail}
+        <View style={styles.texts}>
+          <Text variant="headline" numberOfLines={2}>
+            {name}
+          </Text>
+          {children}
+          <Text variant="secondary" color={hasProblem ? "warning" : undefined} isTabular>
+            {status}
+          </Text>
+        </View>
+        {!action && <Icon name="more" color="textSecondary" />}
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
+import { formatNumber } from "@/i18n/quantities";
+import { BYTES_PER_MB } from "@/i18n/units";
+import { useStores } from "@/services/storesContext";
+import { MAX_CACHE_CAP_MB, MIN_CACHE_CAP_MB } from "@/settings/settingsStore";
+import { Slider } from "@/ui/Slider";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import { formatSize } from "../formatSize";
+
+const CAP_STEP_MB = 100;
+
+/** A row of a `ListGroup`. The cap changes when the slider is released, because that can evict. */
+export function CacheCapControl() {
+  const { t } = useTranslation();
+  const { settings, tileCache, services } = useStores();
+  const { cacheCapMB } = useSnapshot(settings.state);
+  const [draggedCapMB, setDraggedCapMB] = useState<number | null>(null);
+  const shownCapMB = draggedCapMB ?? cacheCapMB;
+  const shownCap = formatSize(shownCapMB * BYTES_PER_MB);
+
+  async function confirmCap(capBytes: number): Promise<boolean> {
+    await tileCache.indexLoaded;
+    const { pinnedBytes } = tileCache.state;
+    if (capBytes >= pinnedBytes) return true;
+    return services.dialogs.requestConfirmation({
+      title: t("offline.storage.shrinkTitle"),
+      message: t("offline.storage.shrinkMessage", {
+        size: formatSize(pinnedBytes),
+        cap: formatSize(capBytes),
+      }),
+      confirmLabel: t("offline.storage.shrinkConfirm"),
+      cancelLabel: t("common.actions.cancel"),
+      isDestructive: true,
+    });
+  }
+
+  async function commitCap(capMB: number): Promise<void> {
+    if (await confirmCap(capMB * BYTES_PER_MB)) settings.setCacheCapMB(capMB);
+    setDraggedCapMB(null);
+  }
+
+  return (
+    <View style={styles.control}>
+      <View style={styles.heading}>
+        <Text>{t("offline.storage.limit")}</Text>
+        <Text variant="secondary" isTabular>
+          {shownCap}
+        </Text>
+      </View>
+      <View style={styles.track}>
+        <Text variant="caption">{formatNumber(MIN_CACHE_CAP_MB, 0)}</Text>
+        <Slider
+          accessibilityLabel={t("offline.storage.limit")}
+          aria-valuetext={shownCap}
+          minimumValue={MIN_CACHE_CAP_MB}
+          maximumValue={MAX_CACHE_CAP_MB}
+          step={CAP_STEP_MB}
+          value={shownCapMB}
+          onValueChange={setDraggedCapMB}
+          onSlidingComplete={commitCap}
+        />
+        <Text variant="caption">{formatNumber(MAX_CACHE_CAP_MB, 0)}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  track: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { useSnapshot } from "valtio";
+import { useStores } from "@/services/storesContext";
+import { playHapticTick } from "@/ui/haptics";
+import { InlineNotice } from "@/ui/InlineNotice";
+import { Skeleton } from "@/ui/Skeleton";
+import { suggestRegionName } from "../areaNames";
+import type { DownloadPlan } from "../regions/regionStore";
+import { DownloadEstimate } from "./DownloadEstimate";
+import { DownloadRefusalMessage } from "./DownloadRefusalMessage";
+import { RegionNameForm } from "./RegionNameForm";
+
+interface DownloadFormProps {
+  plan: DownloadPlan | null;
+  onQueued(regionId: string): void;
+  /** Called after the user has accepted the prompt to zoom in. */
+  onZoomIn(): void;
+}
+
+/** The estimate and the button that starts a download, or the reason why it is refused. */
+export function DownloadForm({ plan, onQueued, onZoomIn }: DownloadFormProps) {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { isOffline } = useSnapshot(stores.connectivity.state);
+  const { sites } = useSnapshot(stores.sites.state);
+
+  if (!plan) return <Skeleton height={240} />;
+  if (plan.refusal) {
+    return <DownloadRefusalMessage plan={plan} refusal={plan.refusal} onZoomIn={onZoomIn} />;
+  }
+  return (
+    <>
+      <DownloadEstimate plan={plan} />
+      {isOffline && (
+        <InlineNotice icon="offline" color="warning">
+          {t("offline.download.offlineNotice")}
+        </InlineNotice>
+      )}
+      <RegionNameForm
+        defaultName={suggestRegionName(plan.area.bbox, sites)}
+        submitLabel={isOffline ? t("offline.download.startLater") : t("offline.download.start")}
+        submitIcon="download"
+        onSubmit={(name) => {
+          playHapticTick();
+          onQueued(stores.regions.addRegion(plan, name));
+        }}
+      />
+    </>
+  );
+}

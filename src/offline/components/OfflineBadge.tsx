@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSnapshot } from "valtio";
+import { formatShortDate } from "@/i18n/dates";
+import { useStores } from "@/services/storesContext";
+import { GlassPanel } from "@/ui/GlassPanel";
+import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import type { DataDate } from "@core/dataDates";
+
+/** Renders nothing while the app is online. `date` is the day that the chart draws. */
+export function OfflineBadge({ date }: { date: DataDate | null }) {
+  const { t } = useTranslation();
+  const { isOffline } = useSnapshot(useStores().connectivity.state);
+  if (!isOffline) return null;
+
+  return (
+    <GlassPanel style={styles.badge}>
+      <Icon name="offline" size={18} color="warning" />
+      <Text
+        role="status"
+        aria-live="polite"
+        variant="secondary"
+        color="textPrimary"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
+        {date === null
+          ? t("offline.badge.empty")
+          : t("offline.badge.cached", { date: formatShortDate(date) })}
+      </Text>
+    </GlassPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: "center",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    pointerEvents: "none",
+  },
+  text: { flexShrink: 1 },
+});

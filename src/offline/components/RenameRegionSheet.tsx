@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { useStores } from "@/services/storesContext";
+import { playHapticTick } from "@/ui/haptics";
+import { ModalSheet } from "@/ui/Sheet";
+import { SheetTitleBar } from "@/ui/SheetTitleBar";
+import type { OfflineRegion } from "../regions/offlineRegion";
+import { RegionNameForm } from "./RegionNameForm";
+
+export function RenameRegionSheet({ region, onClose }: { region: OfflineRegion; onClose(): void }) {
+  const { t } = useTranslation();
+  const { regions } = useStores();
+
+  function saveName(name: string): void {
+    regions.renameRegion(region.id, name);
+    playHapticTick();
+    onClose();
+  }
+
+  return (
+    <ModalSheet onClose={onClose}>
+      <SheetTitleBar title={t("offline.menu.rename")} onClose={onClose} />
+      <RegionNameForm
+        autoFocus
+        defaultName={region.name}
+        submitLabel={t("common.actions.save")}
+        onSubmit={saveName}
+      />
+    </ModalSheet>
+  );
+}

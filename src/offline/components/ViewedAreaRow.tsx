@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSnapshot } from "valtio";
+import { formatShortDate, getLocalDate } from "@/i18n/dates";
+import { useStores } from "@/services/storesContext";
+import { ActionMenu } from "@/ui/ActionMenu";
+import type { BoundingBox } from "@core/geography";
+import { formatAreaName } from "../areaNames";
+import { formatSize } from "../formatSize";
+import { useAreaActions } from "../hooks/useAreaActions";
+import type { ViewedArea } from "../viewedAreas";
+import { AreaRow } from "./AreaRow";
+import { AreaThumbnail } from "./AreaThumbnail";
+
+const OVERVIEW_BOUNDS: BoundingBox = [-110, -60, 50, 65];
+
+export function ViewedAreaRow({ area }: { area: ViewedArea }) {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { sites } = useSnapshot(stores.sites.state);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const bounds = area.bounds ?? OVERVIEW_BOUNDS;
+  const name = area.bounds ? formatAreaName(area.bounds, sites) : t("offline.viewed.overview");
+  const viewDate = getLocalDate(area.lastViewedAtMs);
+  const status = t("offline.viewed.status", {
+    date: viewDate === getLocalDate() ? t("common.dates.today") : formatShortDate(viewDate),
+    size: formatSize(area.bytes),
+  });
+  const { showAction, deleteAction } = useAreaActions(name, bounds, () =>
+    stores.tileCache.deleteTiles(area.tiles),
+  );
+
+  return (
+    <>
+      <AreaRow
+        name={name}
+        status={status}
+        thumbnail={<AreaThumbnail bounds={bounds} />}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <ActionMenu
+          title={name}
+          subtitle={status}
+          actions={[showAction, deleteAction]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { useStores } from "@/services/storesContext";
+
+/** Queues updates and retries, and tells the user when one does not fit within the cap. */
+export function useRegionDownloads() {
+  const { t } = useTranslation();
+  const { regions, services } = useStores();
+
+  function showNoRoomNotice(): void {
+    services.dialogs.showNotice({
+      title: t("offline.download.refusal.noRoom.title"),
+      message: t("offline.regions.noRoomMessage"),
+    });
+  }
+
+  function updateRegions(regionIds: string[]): void {
+    const queueResults = regionIds.map(regions.updateRegion);
+    if (queueResults.includes(false)) showNoRoomNotice();
+  }
+
+  function retryRegion(regionId: string): void {
+    if (!regions.retryRegion(regionId)) showNoRoomNotice();
+  }
+
+  return { updateRegions, retryRegion };
+}

@@ -1,0 +1,76 @@
+// Compares regions with the content and the cap of the tile cache.
+import { isEqual, sumBy, uniqWith } from "es-toolkit";
+import { formatTilePath } from "@core/tileKey";
+import type { TileCache } from "../cache/tileCache";
+import type { TileSet } from "../tileRanges";
+import { isRegionBusy, type OfflineRegion } from "./offlineRegion";
+import {
+  ESTIMATED_TILE_BYTES,
+  listRegionKeys,
+  listRegionRanges,
+  type RegionArea,
+} from "./regionTiles";
+
+/** A region holds its earlier tiles as well as the new ones until an update is complete. */
+export function listHeldLayers({ layers, pendingLayers }: OfflineRegion): TileSet[] {
+  return uniqWith([...layers, ...(pendingLayers ?? [])], isEqual);
+}
+
+export function pinRegions(tileCache: TileCache, regions: readonly OfflineRegion[]): void {
+  tileCache.setRegions(
+    regions.map(({ bbox }) => [...bbox]),
+    regions.flatMap((region) => listRegionRanges(region, listHeldLayers(region))),
+  );
+}
+
+/** Deletes the tiles of `layers` in `area`, except those that a region pins. */
+export function deleteUnpinnedTiles(
+  tileCache: TileCache,
+  area: RegionArea,
+  layers: readonly TileSet[],
+): Promise<void> {
+  const paths = new Set(listRegionKeys(area, layers).map(formatTilePath));
+  return tileCache.deleteTiles(
+    tileCache.listUnpinnedTiles().filter(({ filePath }) => paths.has(filePath)),
+  );
+}
+
+export function getStoredState(tileCache: TileCache, area: RegionArea, layers: readonly TileSet[]) {
+  const keys = listRegionKeys(area, layers);
+  if (keys.every(tileCache.findTile)) return "complete";
+  return keys.some(tileCache.findTile) ? "partial" : "failed";
+}
+
+/** Sets the region's size and state from the tiles that are cached. */
+export function measureRegion(tileCache: TileCache, region: OfflineRegion): void {
+  const heldKeys = listRegionKeys(region, listHeldLayers(region));
+  region.bytes = sumBy(heldKeys, (key) => tileCache.findTile(key)?.bytes ?? 0);
+  region.state = getStoredState(tileCache, region, region.layers);
+}
+
+/**
+ * Returns the expected size of all regions once the queue and a download of `layers` in `area` have
+ * finished. A tile that several of them hold counts once.
+ */
+export function estimateRequiredBytes(
+  tileCache: TileCache,
+  regions: readonly OfflineRegion[],
+  download: { area: RegionArea; layers: readonly TileSet[] },
+): number {
+  const countedPaths = new Set<string>();
+
+  function countBytes(area: RegionArea, layers: readonly TileSet[], willDownload: boolean): number {
+    return sumBy(listRegionKeys(area, layers), (key) => {
+      const path = formatTilePath(key);
+      const expectedBytes = willDownload ? ESTIMATED_TILE_BYTES[key.layerId] : 0;
+      const bytes = countedPaths.has(path) ? 0 : (tileCache.findTile(key)?.bytes ?? expectedBytes);
+      if (bytes > 0) countedPaths.add(path);
+      return bytes;
+    });
+  }
+
+  return (
+    countBytes(download.area, download.layers, true) +
+    sumBy(regions, (region) => countBytes(region, listHeldLayers(region), isRegionBusy(region)))
+  );
+}

@@ -1,0 +1,169 @@
+import { randomUUID } from "expo-crypto";
+import { proxy } from "valtio";
+import { subscribeKey } from "valtio/utils";
+import { BYTES_PER_MB } from "@/i18n/units";
+import type { BaseStores } from "@/services/baseStores";
+import type { TileSet, Viewport } from "../tileRanges";
+import { listEntitledTileSets } from "../tileSets";
+import { createDownloadQueue, type DownloadQueueDependencies } from "./downloadQueue";
+import { getRegionDate, isRegionBusy, type OfflineRegion } from "./offlineRegion";
+import {
+  deleteUnpinnedTiles,
+  estimateRequiredBytes,
+  listHeldLayers,
+  measureRegion,
+  pinRegions,
+} from "./regionStorage";
+import { estimateRegionBytes, getRegionArea, type RegionArea } from "./regionTiles";
+
+export const MAX_REGION_BYTES = 200 * BYTES_PER_MB;
+
+export type DownloadRefusal = "noData" | "tooLarge" | "noRoom";
+
+export interface DownloadPlan {
+  area: RegionArea;
+  layers: TileSet[];
+  estimatedBytes: number;
+  refusal: DownloadRefusal | null;
+}
+
+type RegionStoreDependencies = DownloadQueueDependencies & Pick<BaseStores, "catalog" | "premium">;
+
+export function createRegionStore(dependencies: RegionStoreDependencies) {
+  const { state, catalog, premium, tileCache } = dependencies;
+  const { progress, enqueueRegion, abortDownload } = createDownloadQueue(dependencies);
+
+  const findRegion = (regionId: string) => state.regions.find(({ id }) => id === regionId);
+  const listLatestLayers = () =>
+    listEntitledTileSets(catalog.state.layers, premium.state.isPremium);
+
+  function fitsWithinCap(area: RegionArea, layers: readonly TileSet[]): boolean {
+    const requiredBytes = estimateRequiredBytes(tileCache, state.regions, { area, layers });
+    return requiredBytes <= tileCache.getCapBytes();
+  }
+
+  function findRefusal(area: RegionArea, layers: TileSet[]): DownloadRefusal | null {
+    if (getRegionDate(layers) === null) return "noData";
+    if (estimateRegionBytes(area, layers) > MAX_REGION_BYTES) return "tooLarge";
+    return fitsWithinCap(area, layers) ? null : "noRoom";
+  }
+
+  function planDownload(view: Viewport): DownloadPlan {
+    const area = getRegionArea(view);
+    const layers = listLatestLayers();
+    const estimatedBytes = estimateRegionBytes(area, layers);
+    return { area, layers, estimatedBytes, refusal: findRefusal(area, layers) };
+  }
+
+  /** Queues a new region and returns its id. */
+  function addRegion({ area, layers, refusal }: DownloadPlan, name: string): string {
+    if (refusal) throw new Error(`plan.refusal must be null, received ${refusal}`);
+
+    const region = proxy<OfflineRegion>({
+      id: randomUUID(),
+      name,
+      ...area,
+      layers,
+      pendingLayers: null,
+      bytes: 0,
+      state: "queued",
+      isNew: true,
+      isStorageFull: false,
+    });
+    state.regions.push(region);
+    pinRegions(tileCache, state.regions);
+    enqueueRegion(region);
+    return region.id;
+  }
+
+  /** Queues the latest day of each entitled layer. Returns false when that would exceed the cap. */
+  function updateRegion(regionId: string): boolean {
+    const region = findRegion(regionId);
+    if (!region || isRegionBusy(region)) return true;
+    const latestLayers = listLatestLayers();
+    if (!fitsWithinCap(region, latestLayers)) return false;
+
+    region.pendingLayers = latestLayers;
+    pinRegions(tileCache, state.regions);
+    enqueueRegion(region);
+    return true;
+  }
+
+  function isExpired({ layerId, date }: TileSet): boolean {
+    const oldestDate = catalog.findLayer(layerId)?.publishedDates.at(0);
+    return date !== null && oldestDate !== undefined && date < oldestDate;
+  }
+
+  /** Queues the missing tiles. Returns false when they would exceed the cap. */
+  function retryRegion(regionId: string): boolean {
+    const region = findRegion(regionId);
+    if (!region || isRegionBusy(region)) return true;
+    if (region.pendingLayers || region.layers.some(isExpired)) return updateRegion(regionId);
+    if (!fitsWithinCap(region, region.layers)) return false;
+
+    enqueueRegion(region);
+    return true;
+  }
+
+  function removeRegion(region: OfflineRegion): void {
+    abortDownload(region);
+    state.regions.splice(state.regions.indexOf(region), 1);
+    pinRegions(tileCache, state.regions);
+  }
+
+  /** Undoes the request that queued the region. Tiles that have arrived stay in the cache. */
+  function cancelDownload(regionId: string): void {
+    const region = findRegion(regionId);
+    if (!region || !isRegionBusy(region)) return;
+    if (region.isNew) return removeRegion(region);
+
+    abortDownload(region);
+    region.pendingLayers = null;
+    pinRegions(tileCache, state.regions);
+    measureRegion(tileCache, region);
+  }
+
+  function renameRegion(regionId: string, name: string): void {
+    const region = findRegion(regionId);
+    if (region) region.name = name;
+  }
+
+  async function deleteRegion(regionId: string): Promise<void> {
+    await tileCache.indexLoaded;
+    const region = findRegion(regionId);
+    if (!region) return;
+    removeRegion(region);
+    await deleteUnpinnedTiles(tileCache, region, listHeldLayers(region));
+  }
+
+  function measureIdleRegions(): void {
+    for (const region of state.regions) {
+      if (!isRegionBusy(region)) measureRegion(tileCache, region);
+    }
+  }
+
+  let lastPinnedBytes = 0;
+  subscribeKey(tileCache.state, "pinnedBytes", (pinnedBytes) => {
+    // Measuring visits every pinned tile, which is too slow to repeat as a download advances.
+    const isDownloadProgress = pinnedBytes > lastPinnedBytes && state.regions.some(isRegionBusy);
+    lastPinnedBytes = pinnedBytes;
+    if (tileCache.state.isLoaded && !isDownloadProgress) measureIdleRegions();
+  });
+
+  pinRegions(tileCache, state.regions);
+  // A region is stored as busy when the app was ended during its download.
+  state.regions.filter(isRegionBusy).forEach(enqueueRegion);
+
+  return {
+    state,
+    progress,
+    planDownload,
+    addRegion,
+    updateRegion,
+    retryRegion,
+    cancelDownload,
+    renameRegion,
+    deleteRegion,
+    measureIdleRegions,
+  };
+}
