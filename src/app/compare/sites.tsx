@@ -1,0 +1,1 @@
+export { ChooseSitesScreen as default } from "@/compare/components/ChooseSitesScreen";

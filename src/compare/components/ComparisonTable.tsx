@@ -1,0 +1,109 @@
+import { compact } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg from "react-native-svg";
+import { GraphMarker } from "@/sites/graphs/GraphMarker";
+import { ListGroup } from "@/ui/ListGroup";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import type { ComparedSite } from "../hooks/useComparedSites";
+
+const MARKER_BOX_SIZE = 20;
+
+/** Widths at a font scale of 1. The figures wrap below a name that has less room. */
+const CELL_WIDTH = 46;
+const MIN_NAME_WIDTH = 112;
+
+const MAX_CELL_FONT_SCALE = 1.8;
+
+export interface TableRow extends Pick<ComparedSite, "site" | "marker"> {
+  remark?: string;
+  /** One figure per column. Null means no data. */
+  cells: (string | null)[];
+}
+
+interface ComparisonTableProps {
+  title: string;
+  columnTitles: string[];
+  rows: TableRow[];
+}
+
+/** The figures of each site. Its markers are also the legend of the graph. */
+export function ComparisonTable({ title, columnTitles, rows }: ComparisonTableProps) {
+  const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CELL_FONT_SCALE);
+  const nameStyle = [styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }];
+  const cellProps = {
+    isTabular: true,
+    maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
+    style: { width: CELL_WIDTH * fontScale, textAlign: "right" },
+  } as const;
+
+  function renderRow({ site, marker, remark, cells }: TableRow) {
+    const figures = cells.map(
+      (cell, index) => `${columnTitles[index]} ${cell ?? t("sites.noData")}`,
+    );
+    const label = compact([site.name, remark, ...figures]).join("; ");
+    return (
+      <View key={site.id} accessible role="row" aria-label={label} style={styles.row}>
+        <View style={nameStyle}>
+          <Svg width={MARKER_BOX_SIZE} height={MARKER_BOX_SIZE}>
+            <GraphMarker x={MARKER_BOX_SIZE / 2} y={MARKER_BOX_SIZE / 2} size="large" {...marker} />
+          </Svg>
+          <Text numberOfLines={3} style={styles.nameText}>
+            {site.name}
+          </Text>
+        </View>
+        <View style={styles.cells}>
+          {cells.map((cell, index) => (
+            <Text
+              key={columnTitles[index]}
+              variant={index === 0 ? "headline" : "body"}
+              {...cellProps}
+            >
+              {cell ?? "–"}
+            </Text>
+          ))}
+        </View>
+        {remark !== undefined && (
+          <Text variant="secondary" style={styles.remark}>
+            {remark}
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View role="table" aria-label={title}>
+      <ListGroup>
+        <View style={styles.row}>
+          <Text role="heading" variant="caption" style={nameStyle}>
+            {title}
+          </Text>
+          <View aria-hidden style={styles.cells}>
+            {columnTitles.map((columnTitle) => (
+              <Text key={columnTitle} variant="caption" {...cellProps}>
+                {columnTitle}
+              </Text>
+            ))}
+          </View>
+        </View>
+        {rows.map(renderRow)}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingVertical: SPACING.md,
+  },
+  name: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  nameText: { flex: 1 },
+  cells: { flexDirection: "row", marginLeft: "auto" },
+  remark: { width: "100%", paddingLeft: MARKER_BOX_SIZE + SPACING.xs },
+});

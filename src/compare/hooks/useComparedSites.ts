@@ -1,0 +1,25 @@
+import { symbolCircle, symbolDiamond, symbolSquare, symbolTriangle } from "d3-shape";
+import type { SiteConditions } from "@/sites/conditions/siteConditions";
+import type { MarkerStyle } from "@/sites/graphs/GraphMarker";
+import { useConditionsLookup, useRefreshPriority } from "@/sites/hooks/useConditions";
+import type { Site } from "@/sites/siteSchema";
+import { useTheme } from "@/ui/theme";
+
+const MARKER_SHAPES = [symbolCircle, symbolSquare, symbolTriangle, symbolDiamond];
+
+export interface ComparedSite extends SiteConditions {
+  site: Site;
+  marker: MarkerStyle;
+}
+
+/** Gives each site its conditions, and its own colour and marker shape. */
+export function useComparedSites(sites: Site[]): ComparedSite[] {
+  const { seriesColors } = useTheme();
+  const getConditions = useConditionsLookup();
+  useRefreshPriority(sites);
+  return sites.map((site, index) => ({
+    ...getConditions(site),
+    site,
+    marker: { color: seriesColors[index], shape: MARKER_SHAPES[index] },
+  }));
+}

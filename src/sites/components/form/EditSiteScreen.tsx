@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next";
+import { useRouteSite } from "@/sites/hooks/useSites";
+import { UnknownSiteScreen } from "../SiteMessageScreen";
+import { SiteForm } from "./SiteForm";
+
+export function EditSiteScreen() {
+  const { t } = useTranslation();
+  const site = useRouteSite();
+  if (!site) return <UnknownSiteScreen />;
+  return (
+    <SiteForm key={site.id} title={t("sites.form.editTitle")} site={site} initialPosition={site} />
+  );
+}

@@ -1,0 +1,91 @@
+import { getDistance } from "geolib";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { ViewToken } from "react-native";
+import { useSnapshot } from "valtio";
+import { useStores } from "@/services/storesContext";
+import { InlineNotice } from "@/ui/InlineNotice";
+import { SegmentedControl } from "@/ui/SegmentedControl";
+import { useConditionsLookup, useLoadStatus } from "@/sites/hooks/useConditions";
+import { useOrderedSites } from "@/sites/hooks/useOrderedSites";
+import { filterByName, siteOrderSchema, type SiteOrder } from "@/sites/siteOrder";
+import type { Site } from "@/sites/siteSchema";
+import { SearchField } from "../SearchField";
+import { VirtualSiteList } from "../VirtualSiteList";
+import { SiteListFooter } from "./SiteListFooter";
+import { SiteMenu } from "./SiteMenu";
+import { SiteRow } from "./SiteRow";
+
+export function SiteList() {
+  const { t } = useTranslation();
+  const { sitePreferences, siteRefresher, userLocation } = useStores();
+  const { order } = useSnapshot(sitePreferences.state);
+  const { sites, origin } = useOrderedSites();
+  const getConditions = useConditionsLookup();
+  const isOffline = useLoadStatus() === "offline";
+  const [query, setQuery] = useState("");
+  const [isPulled, setIsPulled] = useState(false);
+  const [menuSite, setMenuSite] = useState<Site | null>(null);
+
+  const prioritizeVisibleRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Site>[] }) =>
+      siteRefresher.setVisibleSites(viewableItems.map(({ item }) => item.id)),
+    [siteRefresher],
+  );
+
+  function changeOrder(nextOrder: SiteOrder): void {
+    sitePreferences.setOrder(nextOrder);
+    if (nextOrder === "nearest") void userLocation.requestPermission();
+  }
+
+  async function handlePull(): Promise<void> {
+    setIsPulled(true);
+    await siteRefresher.checkForUpdates();
+    setIsPulled(false);
+  }
+
+  const header = (
+    <>
+      <SearchField query={query} onChange={setQuery} />
+      <SegmentedControl
+        label={t("sites.list.orderLabel")}
+        options={siteOrderSchema.options.map((value) => ({
+          value,
+          label: t(`sites.list.orders.${value}`),
+        }))}
+        value={order}
+        onChange={changeOrder}
+      />
+      {isOffline && (
+        <InlineNotice icon="offline" color="warning">
+          {t("sites.list.offline")}
+        </InlineNotice>
+      )}
+      {origin?.isChartCenter && (
+        <InlineNotice icon="locationOff">{t("sites.list.fromChartCentre")}</InlineNotice>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <VirtualSiteList
+        sites={filterByName(sites, query)}
+        header={header}
+        ListFooterComponent={SiteListFooter}
+        renderRow={(site) => (
+          <SiteRow
+            site={site}
+            conditions={getConditions(site)}
+            distanceM={origin && getDistance(origin.position, site)}
+            onOpenMenu={setMenuSite}
+          />
+        )}
+        onViewableItemsChanged={prioritizeVisibleRows}
+        refreshing={isPulled}
+        onRefresh={handlePull}
+      />
+      {menuSite && <SiteMenu site={menuSite} onClose={() => setMenuSite(null)} />}
+    </>
+  );
+}

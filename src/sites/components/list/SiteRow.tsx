@@ -1,0 +1,109 @@
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSnapshot } from "valtio";
+import { formatDistance, joinQuantity } from "@/i18n/quantities";
+import { canUseLayer } from "@/premium/accessRules";
+import { useIsPremium } from "@/premium/hooks/useIsPremium";
+import { useStores } from "@/services/storesContext";
+import { useUnits } from "@/settings/useUnits";
+import { playHapticTick } from "@/ui/haptics";
+import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import type { SiteConditions } from "@/sites/conditions/siteConditions";
+import { Sparkline } from "@/sites/graphs/Sparkline";
+import { useLoadStatus } from "@/sites/hooks/useConditions";
+import { useSiteActions } from "@/sites/hooks/useSiteActions";
+import type { Site } from "@/sites/siteSchema";
+import { summarizeConditions } from "@/sites/siteSummary";
+import { SwipeToDelete } from "./SwipeToDelete";
+import { VisibilityBadge } from "./VisibilityBadge";
+
+/** Below this width, measured at a font scale of 1, the sparkline moves under the badge. */
+const MIN_WIDE_LAYOUT_WIDTH = 360;
+
+interface SiteRowProps {
+  site: Site;
+  conditions: SiteConditions;
+  distanceM?: number;
+  onOpenMenu(site: Site): void;
+}
+
+export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
+  const { site, conditions, distanceM, onOpenMenu } = props;
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const units = useUnits();
+  const { requestDeletion } = useSiteActions(site);
+  const { visibilityText, detailText, isOlder, isLoading } = summarizeConditions(conditions, {
+    units,
+    canShowTemperature: canUseLayer("sst", useIsPremium()),
+    loadStatus: useLoadStatus(),
+    oldestCurrentDate: useSnapshot(useStores().siteRefresher.state).oldestCurrentDate,
+  });
+  const distanceText =
+    distanceM !== undefined &&
+    t("sites.list.distance", { distance: joinQuantity(formatDistance(distanceM, units)) });
+  const labelParts = [
+    site.name,
+    !isLoading && visibilityText,
+    isOlder && t("sites.list.olderReading"),
+    detailText,
+    distanceText,
+  ];
+
+  return (
+    <SwipeToDelete
+      label={t("sites.actions.deleteSite", { name: site.name })}
+      onDelete={requestDeletion}
+    >
+      <Touchable
+        aria-label={compact(labelParts).join(", ")}
+        accessibilityActions={[{ name: "delete", label: t("common.actions.delete") }]}
+        onAccessibilityAction={() => requestDeletion()}
+        onPress={() => router.navigate(`/sites/${site.id}`)}
+        onLongPress={() => {
+          playHapticTick();
+          onOpenMenu(site);
+        }}
+        style={styles.row}
+      >
+        <View style={styles.titles}>
+          <Text variant="headline" numberOfLines={3}>
+            {site.name}
+          </Text>
+          <Text variant="secondary" color={isOlder ? "warning" : undefined}>
+            {detailText}
+          </Text>
+          {distanceText && <Text variant="secondary">{distanceText}</Text>}
+        </View>
+        <View style={width / fontScale < MIN_WIDE_LAYOUT_WIDTH ? styles.stacked : styles.inline}>
+          <VisibilityBadge
+            text={visibilityText}
+            visibilityM={conditions.visibility?.value}
+            isOlder={isOlder}
+            isLoading={isLoading}
+          />
+          {conditions.history && <Sparkline visM={conditions.history.visM} />}
+        </View>
+      </Touchable>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 68,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  titles: { flex: 1 },
+  inline: { flexDirection: "row-reverse", alignItems: "center", gap: SPACING.md },
+  stacked: { alignItems: "center", gap: SPACING.xs },
+});

@@ -1,0 +1,36 @@
+import { scaleLinear } from "d3-scale";
+import { isNotNil } from "es-toolkit";
+import Svg, { Circle } from "react-native-svg";
+import { useTheme } from "@/ui/theme";
+import type { Series } from "../conditions/siteConditions";
+import { listPoints } from "./graphGeometry";
+import { GraphLine } from "./GraphLine";
+
+const WIDTH = 60;
+const HEIGHT = 28;
+const DOT_RADIUS = 2.5;
+
+/** Keeps a steady site from looking as changeable as one that has cleared by 20 m. */
+const MIN_SPAN_M = 10;
+
+export function Sparkline({ visM }: { visM: Series }) {
+  const { colors } = useTheme();
+  const valuesM = visM.filter(isNotNil);
+  if (valuesM.length === 0) return null;
+
+  const lowestM = Math.min(...valuesM);
+  const highestM = Math.max(...valuesM);
+  const paddingM = Math.max(MIN_SPAN_M - (highestM - lowestM), 0) / 2;
+  const points = listPoints(
+    visM,
+    scaleLinear([0, visM.length - 1], [DOT_RADIUS, WIDTH - DOT_RADIUS]),
+    scaleLinear([lowestM - paddingM, highestM + paddingM], [HEIGHT - DOT_RADIUS, DOT_RADIUS]),
+  );
+  const lastPoint = points[points.length - 1];
+  return (
+    <Svg width={WIDTH} height={HEIGHT}>
+      <GraphLine points={points} color={colors.accent} strokeWidth={1.5} />
+      <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS} fill={colors.accent} />
+    </Svg>
+  );
+}
