@@ -28,12 +28,15 @@ const moduleNameMapper = Object.fromEntries(
 );
 
 function createProject(platform, testExtensions) {
+  const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform["\\.[jt]sx?$"];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/tests"],
     testMatch: [`<rootDir>/tests/{src,dev/app}/**/*.test.${testExtensions}`],
     moduleNameMapper,
+    // The preset's pattern omits .mjs, the only format that d3-scale publishes.
+    transform: { "\\.mjs$": babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
     setupFilesAfterEnv: ["<rootDir>/tests/src/support/setup.ts"],
   };
