@@ -37,6 +37,8 @@ export const DARK_CHART_THEME: ChartTheme = {
   selection: "#FF6B4A",
 };
 
+const IDLE_INTERVAL_MS = 500;
+
 const NO_LAYERS: ChartLayers = {
   overlay: null,
   contours: null,
@@ -104,6 +106,26 @@ export class ChartPageHost {
     );
   }
 
+  /** Resolves when every source has loaded and no further data has arrived for a moment. */
+  async waitUntilDrawn(): Promise<void> {
+    await this.page.evaluate(`(async () => {
+      let hasNewData = true;
+      const subscription = chartMap.on("sourcedata", () => (hasNewData = true));
+      while (hasNewData || !chartMap.areTilesLoaded()) {
+        hasNewData = false;
+        await new Promise((resolve) => setTimeout(requestAnimationFrame, ${IDLE_INTERVAL_MS}, resolve));
+      }
+      subscription.unsubscribe();
+    })()`);
+  }
+
+  /** Lists the messages of one type that the page has posted, oldest first. */
+  listMessages<Type extends PageMessage["type"]>(type: Type) {
+    return this.messages.filter(
+      (message): message is Extract<PageMessage, { type: Type }> => message.type === type,
+    );
+  }
+
   private async handleMessage(json: string, basemap: PMTiles): Promise<void> {
     const message = pageMessageSchema.parse(JSON.parse(json));
     this.messages.push(message);
@@ -111,7 +133,11 @@ export class ChartPageHost {
     if (message.type !== "requestTile") return;
 
     const response = await this.getTileResponse(message.tile, basemap);
-    await this.sendMessages({ type: "tileResponse", requestId: message.requestId, response });
+    try {
+      await this.sendMessages({ type: "tileResponse", requestId: message.requestId, response });
+    } catch (error) {
+      if (!this.page.isClosed()) throw error;
+    }
   }
 
   private async getTileResponse(tile: RequestedTile, basemap: PMTiles): Promise<TileResponse> {

@@ -75,7 +75,7 @@ export const CONTOUR_LABEL_LAYER: LayerSpecification = {
     "text-field": ["get", "label"],
     "text-font": getFontStack("Semibold"),
     "text-size": 12,
-    "text-padding": 22,
+    "text-padding": 30,
   },
   paint: {
     "text-color": "#FFFFFF",

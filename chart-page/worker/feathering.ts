@@ -1,5 +1,10 @@
-import { range } from "es-toolkit";
-import { resampleGrid, type CellGrid, type SampledField, type SampleOffsets } from "./resampling";
+import {
+  blurGrid,
+  resampleGrid,
+  type CellGrid,
+  type SampledField,
+  type SampleOffsets,
+} from "./resampling";
 
 const BLUR_KERNEL_SCALE = 4;
 
@@ -8,10 +13,6 @@ const FEATHER_STRENGTH = 0.4;
 
 /** Keeps a cell with data opaque also in a channel that is too narrow to survive the blur. */
 const MIN_DATA_CELL_VALIDITY = 0.45;
-
-function listCellCenters(cellCount: number): SampleOffsets {
-  return range(cellCount).map((index) => index + 0.5);
-}
 
 /**
  * Resamples `cells` so that they fade into their gaps, which rounds the square outlines that
@@ -22,12 +23,7 @@ export function resampleWithFeathering(
   columnOffsets: SampleOffsets,
   rowOffsets: SampleOffsets,
 ): SampledField {
-  const blurredCells = resampleGrid(
-    cells,
-    listCellCenters(cells.columnCount),
-    listCellCenters(cells.rowCount),
-    BLUR_KERNEL_SCALE,
-  );
+  const blurredCells = blurGrid(cells, BLUR_KERNEL_SCALE);
   const hasData = (index: number) => !Number.isNaN(cells.planes[0][index]);
   const agePlaneIndex = cells.planes.length - 1;
 

@@ -1,15 +1,25 @@
+import type { ValueLayerId } from "@core/layers";
 import { getValueGridSize, TILE_SIZE } from "@core/valueGrid";
 import { range } from "es-toolkit";
 import { getCellOffset, getCellsPerSample } from "../cellWindow";
 import type { FieldRequest } from "../tiles/tileTypes";
 import { resampleWithFeathering } from "./feathering";
-import { resampleGrid, type CellGrid, type SampledField, type SampleOffsets } from "./resampling";
+import {
+  blurGrid,
+  resampleGrid,
+  type CellGrid,
+  type SampledField,
+  type SampleOffsets,
+} from "./resampling";
 import { getTileCells } from "./tileCells";
 
 /** A window that crosses 180° overlaps the copy of the world to the west or east. */
 const WORLD_COPY_INDICES = [-1, 0, 1];
 
 const MAX_FEATHERED_CELLS_PER_SAMPLE = 0.6;
+
+/** The sources of these layers resolve nothing under a few cells, so finer steps are artefacts. */
+const SMOOTHING_KERNEL_SCALES: Partial<Record<ValueLayerId, number>> = { sst: 3, currents: 2 };
 
 /** Copies the part of `source` that overlaps `target` when its corner is at `left`, `top`. */
 function copyCells(source: CellGrid, target: CellGrid, left: number, top: number): void {
@@ -67,10 +77,24 @@ export function sampleField(request: FieldRequest, smoothingSampleCount = 1): Sa
   return resampleGrid(assembleWindow(request), ...getSampleOffsets(request), kernelScale);
 }
 
+/** Gaps stay as they are. */
+function smoothCells(cells: CellGrid, kernelScale: number): CellGrid {
+  const blurredCells = blurGrid(cells, kernelScale);
+  cells.planes[0].forEach((value, index) => {
+    if (Number.isNaN(value)) blurredCells.planes[0][index] = NaN;
+  });
+  return blurredCells;
+}
+
 /** Like `sampleField`, with feathered gaps where cells are large enough to show their corners. */
 export function sampleFeatheredField(request: FieldRequest): SampledField {
   if (getCellsPerSample(request.grid, request.window.zoom) > MAX_FEATHERED_CELLS_PER_SAMPLE) {
     return sampleField(request);
   }
-  return resampleWithFeathering(assembleWindow(request), ...getSampleOffsets(request));
+  const cells = assembleWindow(request);
+  const kernelScale = SMOOTHING_KERNEL_SCALES[request.tiles[0].key.layerId];
+  return resampleWithFeathering(
+    kernelScale ? smoothCells(cells, kernelScale) : cells,
+    ...getSampleOffsets(request),
+  );
 }

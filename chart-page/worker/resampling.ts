@@ -108,6 +108,17 @@ export function resampleGrid(
   return { columnCount: columnOffsets.length, rowCount: rowOffsets.length, planes, validity };
 }
 
+export function blurGrid(cells: CellGrid, kernelScale: number): SampledField {
+  const listCenters = (cellCount: number) =>
+    Array.from({ length: cellCount }, (_, index) => index + 0.5);
+  return resampleGrid(
+    cells,
+    listCenters(cells.columnCount),
+    listCenters(cells.rowCount),
+    kernelScale,
+  );
+}
+
 /** Sets the samples whose validity is below `minValidity` to NaN. */
 export function discardSparseSamples(field: SampledField, minValidity: number): CellGrid {
   const { columnCount, rowCount, validity } = field;
