@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import "react-native-gesture-handler/jestSetup";
 import "@/i18n/i18n";
@@ -22,6 +23,8 @@ jest.mock("expo-symbols", () => ({ SymbolView: "SymbolView" }));
 // The native module is mocked to return undefined.
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
+// Node warns of a leak at 11 listeners, and every store listens to the one signal that stops the app.
+setMaxListeners(0);
 logger.disable();
 
 beforeEach(() => AsyncStorage.clear());
