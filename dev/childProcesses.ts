@@ -4,7 +4,7 @@ import { SetupError } from "./setupError";
 
 const FORCE_KILL_DELAY_MS = 3000;
 
-export interface ChildProcesses {
+interface ChildProcesses {
   /** Runs a script in this terminal. Resolves when it exits with code 0, and otherwise rejects. */
   runScript(scriptPath: string, scriptArguments: string[], env?: Options["env"]): Promise<void>;
   /** Resolves when every child has exited. */

@@ -11,9 +11,10 @@ import type { Sources } from "@server/sources/sources";
 /** The newest day and those that are carried forward into it. */
 const RECENT_DAY_COUNT = MAX_AGE_DAYS + 1;
 
-const GAP_FREE_LAYER_IDS = DATED_LAYER_IDS.filter((layerId) => layerId !== "vis");
+/** These have no cloud gaps to fill from earlier days, so their newest day is published first. */
+const OTHER_LAYER_IDS = DATED_LAYER_IDS.filter((layerId) => layerId !== "vis");
 
-export interface SampleSelection {
+interface SampleSelection {
   /** Counted back from `latestDate`. An omitted layer gets no day. */
   dayCounts: Partial<Record<DatedLayerId, number>>;
   hasBathymetry?: boolean;
@@ -93,14 +94,14 @@ export async function publishSampleData({
       await importBathymetry(pipeline);
       reportProgress("bathymetry is ready");
     }
-    await publishDays(GAP_FREE_LAYER_IDS, -1);
+    await publishDays(OTHER_LAYER_IDS, -1);
     reportProgress("the other layers are ready for the newest day");
     if (selection.hasClimatology) {
       await buildClimatology(pipeline);
       reportProgress("the climatology is ready");
     }
-    await publishDays(GAP_FREE_LAYER_IDS, -RECENT_DAY_COUNT, -1);
-    await publishDays(GAP_FREE_LAYER_IDS, 0, -RECENT_DAY_COUNT);
+    await publishDays(OTHER_LAYER_IDS, -RECENT_DAY_COUNT, -1);
+    await publishDays(OTHER_LAYER_IDS, 0, -RECENT_DAY_COUNT);
     reportProgress("the other layers are ready for the older days");
   }
 

@@ -55,6 +55,7 @@ async function runDevSession(): Promise<void> {
   } else {
     const metroExit = runMetro();
     const reportProgress = (message: string) => console.log(`Sample data: ${message}`);
+    reportProgress("publishing the missing days. The chart fills in as they arrive.");
     await Promise.race([metroExit, publishSampleData({ database, sources, reportProgress })]);
     await metroExit;
   }

@@ -6,12 +6,12 @@ import { getDayPhase, getMonthPhase } from "./seasons";
 
 // Each noise field is the natural logarithm of a factor on attenuation.
 const PLANKTON_OCTAVES: NoiseOctave[] = [
-  { repeatCount: 1, amplitude: 0.16, driftDegPerDay: [1.5, 0.2] },
+  { repeatCount: 1, amplitude: 0.25, driftDegPerDay: [1.9, 0.2] },
   { repeatCount: 3, amplitude: 0.2, driftDegPerDay: [-0.1, 0.03] },
   { repeatCount: 8, amplitude: 0.2, driftDegPerDay: [-0.05, -0.04] },
 ];
 const STORM_OCTAVES: NoiseOctave[] = [
-  { repeatCount: 1, amplitude: 0.6, driftDegPerDay: [2.3, -0.4] },
+  { repeatCount: 1, amplitude: 0.8, driftDegPerDay: [2.3, -0.4] },
 ];
 const STREAK_OCTAVES: NoiseOctave[] = [
   { repeatCount: 16, amplitude: 0.6, driftDegPerDay: [0.03, 0.03] },

@@ -28,7 +28,7 @@ const STIRRING_STEP_COUNT = 5;
 const STIRRING_STEP_DAYS = 2.5;
 const MEANDER_DAYS = 1;
 
-export interface Eddies {
+interface Eddies {
   eastwardMs: Raster;
   northwardMs: Raster;
 }

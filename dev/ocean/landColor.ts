@@ -2,9 +2,8 @@ import { parseHexColor } from "@core/colorRamps";
 import { getSmoothStep, interpolateColor } from "./interpolation";
 import { createNoiseField } from "./noise";
 import type { Ocean } from "./ocean";
-import { sampleRaster } from "./raster";
+import { sampleRaster, type ColorField } from "./raster";
 import { getDayPhase, getMonthPhase } from "./seasons";
-import type { ColorField } from "./trueColor";
 
 const FOREST_COLOR = parseHexColor("#263F20");
 const GRASSLAND_COLOR = parseHexColor("#7A7444");

@@ -40,7 +40,7 @@ export function visitNodesNearVertex(
   }
 }
 
-export interface PathKernel {
+interface PathKernel {
   center: Vertex;
   /** Scales the kernel so that the overlapping kernels add up to 1 along the path. */
   scale: number;

@@ -1,3 +1,4 @@
+import type { RgbColor } from "@core/colorRamps";
 import { clampToRange } from "@core/numbers";
 
 /**
@@ -13,6 +14,7 @@ export interface Raster {
 
 /** A value for any position. Longitudes outside ±180° wrap around. */
 export type Field = (lat: number, lon: number) => number;
+export type ColorField = (lat: number, lon: number) => RgbColor;
 
 /** Resolves eddies and weather systems. */
 export const COARSE_NODES_PER_DEGREE = 3;

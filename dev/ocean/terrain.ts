@@ -3,6 +3,7 @@ import { readLandMask, type LandMask } from "@server/pipeline/landMask";
 import sharp from "sharp";
 import { buildAridity } from "./aridity";
 import { buildLandFraction, buildShoreMask } from "./coast";
+import { interpolateLinearly } from "./interpolation";
 import { createNoiseField, type NoiseTextures } from "./noise";
 import {
   blurRaster,
@@ -17,9 +18,15 @@ import {
 const ETOPO_PATH = join(import.meta.dirname, "data/etopo5.png");
 const SEA_LEVEL_CODE = 1000;
 const CODES_PER_ROOT_METRE = 5;
+const SMOOTHING_WEIGHT = 0.65;
 
 /** ETOPO5 has land in many bays of the basemap. They get this square root of a depth in metres. */
 const MIN_ROOT_DEPTH = 1.6;
+
+/** Abyssal plains are almost smooth, and slopes are cut by gullies. */
+const PLAIN_ROUGHNESS = 0.014;
+const SLOPE_ROUGHNESS = 1.1;
+const SLOPE_STEP_DEG = 1 / FINE_NODES_PER_DEGREE;
 
 export interface Terrain {
   landMask: LandMask;
@@ -44,7 +51,11 @@ async function loadRootDepth(): Promise<Raster> {
     }
   }
   // ETOPO5 has single-cell spikes, and terraces from the contour maps that it was digitised from.
-  return blurRaster(raster, 1);
+  const blurredValues = blurRaster(raster, 1).values;
+  for (let index = 0; index < values.length; index += 1) {
+    values[index] = interpolateLinearly(values[index], blurredValues[index], SMOOTHING_WEIGHT);
+  }
+  return raster;
 }
 
 export async function loadTerrain(): Promise<Terrain> {
@@ -60,11 +71,19 @@ export async function loadTerrain(): Promise<Terrain> {
 
 /** The depth in metres. It shoals toward the basemap's coastline and has relief finer than ETOPO5. */
 export function createDepthField(terrain: Terrain, noise: NoiseTextures): Field {
-  const getRoughness = createNoiseField(noise.fractal, [{ repeatCount: 13, amplitude: 0.05 }]);
+  const getRelief = createNoiseField(noise.fractal, [{ repeatCount: 23, amplitude: 1 }]);
   return (lat, lon) => {
+    const meanRootDepth = sampleRaster(terrain.rootDepth, lat, lon);
+    const slope =
+      Math.abs(sampleRaster(terrain.rootDepth, lat + SLOPE_STEP_DEG, lon) - meanRootDepth) +
+      Math.abs(sampleRaster(terrain.rootDepth, lat, lon + SLOPE_STEP_DEG) - meanRootDepth);
+    const roughness = PLAIN_ROUGHNESS * meanRootDepth + SLOPE_ROUGHNESS * slope;
     const waterFraction = 1 - sampleRaster(terrain.landFraction, lat, lon);
-    const scale = waterFraction * waterFraction * (1 + getRoughness(lat, lon));
-    const rootDepth = Math.max(sampleRaster(terrain.rootDepth, lat, lon) * scale, MIN_ROOT_DEPTH);
+    const shoaling = waterFraction * waterFraction * waterFraction;
+    const rootDepth = Math.max(
+      (meanRootDepth + roughness * getRelief(lat, lon)) * shoaling,
+      MIN_ROOT_DEPTH,
+    );
     return rootDepth * rootDepth;
   };
 }

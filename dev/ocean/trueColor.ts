@@ -1,11 +1,11 @@
-import { getRampColor, parseHexColor, type ColorRamp, type RgbColor } from "@core/colorRamps";
+import { getRampColor, parseHexColor, type ColorRamp } from "@core/colorRamps";
 import { createSecchiField } from "./clarity";
 import { createCloudField } from "./cloud";
 import { getSmoothStep, interpolateColor } from "./interpolation";
 import { createLandColorField } from "./landColor";
 import { createNoiseField } from "./noise";
 import type { Ocean } from "./ocean";
-import { sampleRaster } from "./raster";
+import { sampleRaster, type ColorField } from "./raster";
 import { createDepthField } from "./terrain";
 
 /** By Secchi depth in metres. */
@@ -27,8 +27,6 @@ const WATER_COLORS = Array.from({ length: 40 * WATER_COLORS_PER_METRE }, (_, ind
 const SAND_BANK_COLOR = parseHexColor("#4FD0CE");
 const CLOUD_COLOR = parseHexColor("#F7F8FA");
 const CLOUD_SHADE_COLOR = parseHexColor("#D0D6DF");
-
-export type ColorField = (lat: number, lon: number) => RgbColor;
 
 function createWaterColorField(ocean: Ocean, epochDay: number): ColorField {
   const getSecchiM = createSecchiField(ocean, epochDay);

@@ -1,7 +1,8 @@
 import type { DataDate } from "@core/dataDates";
 import { unprojectLatitude, unprojectLongitude } from "@core/mercatorGrid";
 import { getEpochDay, loadOcean, type Ocean } from "@dev/ocean/ocean";
-import { createTrueColorField, type ColorField } from "@dev/ocean/trueColor";
+import type { ColorField } from "@dev/ocean/raster";
+import { createTrueColorField } from "@dev/ocean/trueColor";
 import type { ImageryTileRequest } from "@server/sources/imagerySource";
 import { LRUCache } from "lru-cache";
 import sharp from "sharp";

@@ -15,7 +15,7 @@ const SOURCE_NAME = "Sample data";
 /** Every sample year is the same, so the climatology needs only one. */
 const CLIMATOLOGY_YEAR = 2025;
 
-export type MaxZooms = Record<keyof Sources, number>;
+type MaxZooms = Record<keyof Sources, number>;
 
 /** Apart from `vis`, these are below the real layers' zooms, so that a month takes minutes. */
 const DEFAULT_MAX_ZOOMS: MaxZooms = {
