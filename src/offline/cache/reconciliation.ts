@@ -47,22 +47,31 @@ export async function reconcileIndex(context: ReconciliationContext): Promise<vo
     }
   }
 
-  async function reconcileDirectory(path: string): Promise<void> {
-    if (signal.aborted) return;
+  async function deleteEmptyDirectory(path: string): Promise<boolean> {
+    const isEmpty = (await files.listDirectory(path)).length === 0;
+    if (isEmpty) await files.deleteDirectory(path);
+    return isEmpty;
+  }
+
+  /** Returns true when the directory was empty and has been deleted. */
+  async function reconcileDirectory(path: string): Promise<boolean> {
+    if (signal.aborted) return false;
     const isRoot = path === "";
     const prefix = isRoot ? "" : `${path}/`;
     const entries = await runExclusive(async () => {
       const listedEntries = await files.listDirectory(path);
-      if (listedEntries.length === 0 && !isRoot) await files.deleteDirectory(path);
       for (const entry of listedEntries) {
         if (entry.kind === "file") await reconcileFile(prefix + entry.name, entry.sizeBytes);
       }
       return listedEntries;
     });
     await yieldAfterBatch(entries.length);
-    for (const entry of entries) {
-      if (entry.kind === "directory") await reconcileDirectory(prefix + entry.name);
+
+    let remainingCount = entries.length;
+    for (const { kind, name } of entries) {
+      if (kind === "directory" && (await reconcileDirectory(prefix + name))) remainingCount -= 1;
     }
+    return remainingCount === 0 && !isRoot && runExclusive(deleteEmptyDirectory, path);
   }
 
   await reconcileDirectory("");

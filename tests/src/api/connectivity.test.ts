@@ -1,0 +1,75 @@
+import { overrideResponse, runPendingWork, startOfflineApp } from "@tests/src/offline/offlineApp";
+import { createLayers } from "@tests/src/support/fakeServer";
+
+let app;
+beforeEach(async () => {
+  app = await startOfflineApp();
+  app.server.requests = [];
+});
+
+it("is online after a successful probe", () => {
+  expect(app.connectivity.state).toEqual({ isOffline: false, hasProbed: true });
+});
+
+it("is offline without a probe when the device has no network", async () => {
+  await app.setConnected(false);
+
+  expect(app.connectivity.state.isOffline).toBe(true);
+  expect(app.server.requests).toEqual([]);
+});
+
+it.each([
+  ["an error status", { status: 503 }],
+  ["a captive portal's page", { status: 200, data: "<html>Sign in</html>" }],
+  ["an empty body", { status: 200, data: "" }],
+  ["truncated JSON", { status: 200, data: '[{"id":"vis"' }],
+])("is offline and keeps the layer list after %s", async (_description, response) => {
+  overrideResponse(app.server, "/layers", response);
+
+  await app.connectivity.probeServer();
+
+  expect(app.connectivity.state.isOffline).toBe(true);
+  expect(app.catalog.state.layers).toHaveLength(6);
+});
+
+it("is offline after a probe times out", async () => {
+  app.server.connection = "unresponsive";
+
+  app.connectivity.probeServer();
+  await runPendingWork(15_000);
+
+  expect(app.connectivity.state.isOffline).toBe(true);
+});
+
+it("finds a recovered server within 10 seconds", async () => {
+  await app.setConnected(false);
+
+  app.server.connection = "online";
+  await runPendingWork(10_000);
+
+  expect(app.connectivity.state.isOffline).toBe(false);
+});
+
+it("abandons a stalled probe when the device changes network", async () => {
+  await app.setConnected(false);
+  app.server.connection = "unresponsive";
+  await runPendingWork(10_000);
+
+  await app.setConnected(true);
+
+  expect(app.connectivity.state.isOffline).toBe(false);
+});
+
+it("shares one request between concurrent probes", async () => {
+  await Promise.all([app.connectivity.probeServer(), app.connectivity.probeServer()]);
+
+  expect(app.server.requests).toHaveLength(1);
+});
+
+it("picks up a new day within 5 minutes", async () => {
+  app.server.layers = createLayers("2027-01-09");
+
+  await runPendingWork(5 * 60_000);
+
+  expect(app.catalog.findLayer("vis").latestDate).toBe("2027-01-09");
+});

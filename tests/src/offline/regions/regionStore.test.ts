@@ -1,0 +1,169 @@
+import { uniq } from "es-toolkit";
+import { listRegionKeys } from "@/offline/regions/regionTiles";
+import {
+  ALLIGATOR_REEF,
+  createKey,
+  createPaddedTile,
+  KEYS_VIEW,
+  MB,
+  NEXT_DATE,
+  runPendingWork,
+  SINAI_VIEW,
+  startOfflineApp,
+} from "../offlineApp";
+
+const FIJI_VIEW = { bounds: [176, -19, -178, -16], zoom: 6 };
+
+let app;
+beforeEach(async () => {
+  app = await startOfflineApp();
+});
+
+function serveLargeTiles(sizeBytes) {
+  const tileBytes = createPaddedTile(sizeBytes);
+  app.server.getTileBytes = () => tileBytes;
+}
+
+describe("planDownload", () => {
+  function listPlannedKeys(view, layerId) {
+    const { area, layers } = app.regions.planDownload(view);
+    return listRegionKeys(area, layers).filter((key) => key.layerId === layerId);
+  }
+
+  it("estimates the tile count times a constant per layer", () => {
+    // Five tiles of visibility and eight of bathymetry.
+    expect(app.regions.planDownload(KEYS_VIEW).estimatedBytes).toBe(1_170_000);
+  });
+
+  it.each([
+    ["bathy", [0, 1, 2, 3]],
+    ["truecolor", [0, 1, 2, 3, 4]],
+    ["vis", [0, 1, 2, 3, 4]],
+    ["sst", [0, 1, 2, 3, 4]],
+  ])("holds %s at zooms %j for a subscriber's view at zoom 0", (layerId, expectedZooms) => {
+    app.premium.state.isPremium = true;
+
+    const keys = listPlannedKeys({ ...KEYS_VIEW, zoom: 0 }, layerId);
+
+    expect(uniq(keys.map(({ z }) => z))).toEqual(expectedZooms);
+  });
+
+  it("includes a full-resolution visibility tile 20 km outside the view", () => {
+    const keys = listPlannedKeys({ bounds: [-89.8, 24, -89, 25], zoom: 8 }, "vis");
+
+    expect(keys.filter(({ z }) => z === 4).map(({ x }) => x)).toEqual([7, 8]);
+  });
+
+  it("estimates a box across 180° like one of the same 6° across the prime meridian", () => {
+    const { estimatedBytes } = app.regions.planDownload({ bounds: [-4, -19, 2, -16], zoom: 6 });
+
+    expect(app.regions.planDownload(FIJI_VIEW).estimatedBytes).toBe(estimatedBytes);
+  });
+
+  it("refuses a region over 200 MB", () => {
+    const view = { bounds: [-180, -85, 180, 85], zoom: 4 };
+
+    expect(app.regions.planDownload(view).refusal).toBe("tooLarge");
+  });
+
+  it("refuses a region that does not fit beside the others", async () => {
+    app.settings.setCacheCapMB(208);
+    serveLargeTiles(16 * MB);
+    await app.download(KEYS_VIEW);
+
+    expect(app.regions.planDownload(SINAI_VIEW).refusal).toBe("noRoom");
+  });
+
+  it("refuses a region before the server has published visibility", async () => {
+    await app.publishDate(null);
+
+    expect(app.regions.planDownload(KEYS_VIEW).refusal).toBe("noData");
+  });
+});
+
+describe("a downloaded region", () => {
+  it("has tiles on both sides of 180°", async () => {
+    await app.download(FIJI_VIEW);
+
+    const paths = [...app.files.keys()].filter((path) => path.startsWith("vis/2027-01-08/4/"));
+    expect(paths.sort()).toEqual(["vis/2027-01-08/4/0/9", "vis/2027-01-08/4/31/9"]);
+  });
+
+  it("draws and reads with its own date after browsing past the cap on a later day", async () => {
+    app.settings.setCacheCapMB(200);
+    await app.download(KEYS_VIEW);
+    await app.publishDate(NEXT_DATE);
+    serveLargeTiles(30 * MB);
+    for (const west of [1, 21, 41, 61, 81]) {
+      app.viewCaching.setSettledView({ bounds: [west, 1, west + 1, 2], zoom: 4 });
+      await runPendingWork();
+    }
+
+    await app.setConnected(false);
+
+    const { sample } = await app.cachedPoints.readCachedPoint(ALLIGATOR_REEF);
+    expect(app.tileCache.findCachedDate("vis", KEYS_VIEW)).toBe("2027-01-08");
+    expect(await app.loadTile(createKey())).toMatchObject({ status: "loaded", zoom: 4 });
+    expect(sample).toMatchObject({ visM: 12, depthM: 32, date: "2027-01-08" });
+  });
+
+  it.each([
+    ["z+5", { z: 8, x: 70, y: 109 }, 6],
+    ["z-2", { z: 1, x: 0, y: 0 }, 1],
+  ])("draws at %s", async (_description, coordinates, expectedZoom) => {
+    app.premium.state.isPremium = true;
+    await app.download({ ...KEYS_VIEW, zoom: 2 });
+    await app.setConnected(false);
+
+    const response = await app.loadTile(createKey({ layerId: "truecolor", ...coordinates }));
+
+    expect(response).toMatchObject({ status: "loaded", zoom: expectedZoom });
+  });
+
+  it("does not lend its low zooms to a distant tile", async () => {
+    await app.download(KEYS_VIEW);
+    await app.setConnected(false);
+
+    expect(await app.loadTile(createKey({ x: 2 }))).toEqual({ status: "unavailable" });
+  });
+
+  it("becomes partial when one of its files is lost", async () => {
+    await app.download(KEYS_VIEW);
+    app.files.delete("bathy/7/70/46");
+
+    app = await app.restart();
+
+    expect(app.regions.state.regions[0].state).toBe("partial");
+  });
+
+  it("becomes partial when the cap is lowered below its size", async () => {
+    serveLargeTiles(20 * MB);
+    const region = await app.download(KEYS_VIEW);
+
+    app.settings.setCacheCapMB(200);
+    await runPendingWork();
+
+    expect(region).toMatchObject({ state: "partial", bytes: 200 * MB });
+  });
+});
+
+describe("deleteRegion", () => {
+  it("deletes the region's files", async () => {
+    const region = await app.download(KEYS_VIEW);
+
+    await app.regions.deleteRegion(region.id);
+
+    expect(app.files.size).toBe(0);
+  });
+
+  it("keeps the tiles that another region uses", async () => {
+    const largeRegion = await app.download({ bounds: [-83, 23, -79, 26], zoom: 6 });
+    const smallRegion = await app.download(KEYS_VIEW);
+
+    await app.regions.deleteRegion(largeRegion.id);
+    await runPendingWork();
+
+    expect(app.files.size).toBe(13);
+    expect(smallRegion.state).toBe("complete");
+  });
+});

@@ -1,0 +1,238 @@
+import { range } from "es-toolkit";
+import {
+  createKey,
+  listTileRequests,
+  overrideResponse,
+  runPendingWork,
+  SINAI_VIEW,
+  startOfflineApp,
+} from "../offlineApp";
+
+const KEY = createKey();
+const PATH = "vis/2027-01-08/4/8/5";
+
+let app;
+beforeEach(async () => {
+  app = await startOfflineApp();
+});
+
+describe("online", () => {
+  it("writes a viewed tile to the cache", async () => {
+    const response = await app.loadTile(KEY);
+
+    const base64 = Buffer.from(app.files.get(PATH)).toString("base64");
+    expect(response).toEqual({ status: "loaded", zoom: 4, base64 });
+  });
+
+  it("does not request a cached tile", async () => {
+    await app.loadTile(KEY);
+    await app.loadTile(KEY);
+
+    expect(listTileRequests(app.server)).toEqual([PATH]);
+  });
+
+  it("shares one request between concurrent loads", async () => {
+    await Promise.all([app.loadTile(KEY), app.loadTile(KEY)]);
+
+    expect(listTileRequests(app.server)).toEqual([PATH]);
+  });
+
+  it("caches a 204 as an empty tile", async () => {
+    app.server.cells.vis = null;
+    await app.loadTile(KEY);
+    await app.setConnected(false);
+
+    expect(await app.loadTile(KEY)).toEqual({ status: "empty" });
+  });
+
+  it("does not cache a 404", async () => {
+    const restoreServer = overrideResponse(app.server, PATH, { status: 404 });
+    await app.loadTile(KEY);
+    restoreServer();
+
+    expect(await app.loadTile(KEY)).toMatchObject({ status: "loaded" });
+  });
+
+  it("announces the tile that replaces a substituted parent", async () => {
+    await app.loadTile(createKey({ z: 3 }));
+    const { tileRevision } = app.tileLoader.state;
+
+    await app.loadTile(KEY);
+    await runPendingWork();
+
+    expect(app.tileLoader.state.tileRevision).toBe(tileRevision + 1);
+    expect(await app.loadTile(KEY)).toMatchObject({ zoom: 4 });
+  });
+
+  it("goes offline when a tile request and then the probe fail", async () => {
+    app.server.connection = "unreachable";
+
+    const response = await app.loadTile(KEY);
+
+    expect(response).toEqual({ status: "unavailable" });
+    expect(app.connectivity.state.isOffline).toBe(true);
+  });
+});
+
+describe("with every connection in use", () => {
+  let releaseConnections;
+  beforeEach(async () => {
+    const response = new Promise(
+      (resolve) => (releaseConnections = () => resolve({ status: 204 })),
+    );
+    overrideResponse(app.server, "/chl/", response);
+    for (const x of range(8))
+      app.tileFetcher.fetchTile(createKey({ layerId: "chl", x }), "download");
+    await runPendingWork(0);
+  });
+
+  async function finishRequests() {
+    await runPendingWork(1000);
+    releaseConnections();
+    await runPendingWork();
+    return listTileRequests(app.server);
+  }
+
+  it("sends an on-screen request before the queued downloads", async () => {
+    app.loadTile(KEY);
+
+    expect((await finishRequests()).indexOf(PATH)).toBe(5);
+  });
+
+  it("moves a queued download forward when its tile comes on screen", async () => {
+    app.tileFetcher.fetchTile(KEY, "download");
+    app.loadTile(KEY);
+
+    expect((await finishRequests()).indexOf(PATH)).toBe(5);
+  });
+
+  it("does not send a cancelled request", async () => {
+    const controller = new AbortController();
+    app.tileLoader.loadChartTile(KEY, controller.signal);
+    await runPendingWork(0);
+
+    controller.abort();
+
+    expect(await finishRequests()).not.toContain(PATH);
+  });
+
+  it("keeps a shared request when one of its consumers cancels", async () => {
+    const controller = new AbortController();
+    app.tileLoader.loadChartTile(KEY, controller.signal);
+    app.loadTile(KEY);
+    await runPendingWork(0);
+
+    controller.abort();
+
+    expect(await finishRequests()).toContain(PATH);
+  });
+
+  it("cancels the replacement of a parent when the view moves away", async () => {
+    await app.tileCache.storeTile(createKey({ z: 3 }), new Uint8Array(100));
+    await app.loadTile(KEY);
+
+    app.viewCaching.setSettledView(SINAI_VIEW);
+
+    expect(await finishRequests()).not.toContain(PATH);
+  });
+});
+
+describe("offline", () => {
+  it("sends no request", async () => {
+    await app.setConnected(false);
+
+    expect(await app.loadTile(KEY)).toEqual({ status: "unavailable" });
+    expect(listTileRequests(app.server)).toEqual([]);
+  });
+
+  it.each([
+    ["draws a tile from its parent", "vis", 3, { status: "loaded", zoom: 3 }],
+    ["does not draw a tile from its grandparent", "vis", 2, { status: "unavailable" }],
+    ["draws bathymetry from any ancestor", "bathy", 0, { status: "loaded", zoom: 0 }],
+  ])("%s", async (_title, layerId, cachedZoom, expectedResponse) => {
+    await app.loadTile(createKey({ layerId, z: cachedZoom }));
+    await app.setConnected(false);
+
+    expect(await app.loadTile(createKey({ layerId }))).toMatchObject(expectedResponse);
+  });
+
+  it("asks the page to request its tiles again when the network returns", async () => {
+    await app.setConnected(false);
+    const { tileRevision } = app.tileLoader.state;
+
+    await app.setConnected(true);
+
+    expect(app.tileLoader.state.tileRevision).toBe(tileRevision + 1);
+  });
+});
+
+// No timer runs in these tests, so a load that waited for the network would never resolve.
+describe("on a link that never answers", () => {
+  it.each([
+    ["tile", 4],
+    ["parent", 3],
+  ])("returns a cached %s without waiting", async (_description, zoom) => {
+    await app.loadTile(createKey({ z: zoom }));
+    app.server.connection = "unresponsive";
+
+    expect(await app.loadTile(KEY)).toMatchObject({ status: "loaded", zoom });
+  });
+});
+
+describe("with a faulty disk", () => {
+  it.each([
+    ["missing", (files) => files.delete(PATH)],
+    ["truncated", (files) => files.set(PATH, files.get(PATH).subarray(0, 20))],
+  ])("fetches a tile again when its file is %s", async (_description, damageFile) => {
+    const intactResponse = await app.loadTile(KEY);
+    damageFile(app.files);
+
+    const response = await app.loadTile(KEY);
+    await runPendingWork();
+
+    expect(response).toEqual(intactResponse);
+    expect(app.tileCache.state.totalBytes).toBe(app.getDiskBytes());
+  });
+
+  it("fetches a tile again after the page has rejected it", async () => {
+    await app.loadTile(KEY);
+
+    app.tileLoader.discardTile(KEY);
+    await app.loadTile(KEY);
+
+    expect(listTileRequests(app.server)).toEqual([PATH, PATH]);
+  });
+
+  it("draws a tile uncached when the disk is full", async () => {
+    app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
+
+    const response = await app.loadTile(KEY);
+    await runPendingWork();
+
+    expect(response).toMatchObject({ status: "loaded", base64: expect.stringMatching(/^H4sI/) });
+    expect(app.tileCache.state.totalBytes).toBe(0);
+  });
+
+  it("keeps a tile after a transient read error", async () => {
+    await app.loadTile(KEY);
+    await app.setConnected(false);
+    jest.spyOn(app.services.tileFiles, "readBase64").mockRejectedValueOnce(new Error("EMFILE"));
+    await app.loadTile(KEY);
+
+    expect(await app.loadTile(KEY)).toMatchObject({ status: "loaded" });
+  });
+});
+
+it("caches nothing behind a captive portal and keeps the layer list", async () => {
+  const data = new TextEncoder().encode("<html>Sign in</html>").buffer;
+  overrideResponse(app.server, "/", {
+    status: 200,
+    headers: { "content-type": "text/html" },
+    data,
+  });
+
+  await app.loadTile(KEY);
+
+  expect(app.files.size).toBe(0);
+  expect(app.catalog.state.layers).toHaveLength(6);
+});
