@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { legendStopSchema } from "./colorRamps";
 import { dataDateSchema } from "./dataDates";
 import { positionSchema } from "./geography";

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
-import { z } from "zod";
+import * as z from "zod";
 
 dayjs.extend(utc);
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { clampToRange, wrapToModulus } from "./numbers";
 
 export const KM_PER_DEGREE_OF_LATITUDE = 111.195;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const layerIdSchema = z.enum(["vis", "sst", "chl", "truecolor", "currents", "bathy"]);
 export type LayerId = z.infer<typeof layerIdSchema>;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { dataDateSchema } from "./dataDates";
 import type { BoundingBox } from "./geography";
 import { layerIdSchema, type LayerId } from "./layers";
