@@ -7,6 +7,7 @@ export function loadPreviewFont(): void {
   styleElement.textContent = `
     @font-face { font-family: Preview; font-weight: 100 900; src: url("${Asset.fromModule(interFont).uri}"); }
     #root [dir], #root input, #root textarea { font-family: Preview, sans-serif; letter-spacing: -0.02em; }
+    #root h1 { font-family: Preview, sans-serif !important; }
   `;
   document.head.append(styleElement);
 }
