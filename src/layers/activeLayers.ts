@@ -24,21 +24,14 @@ export function createActiveLayers(
   selection: LayerSelection,
   view: CameraStore["view"],
 ) {
-  const lastCachedDates = new Map<DatedLayerId, DataDate>();
-
   function getDefaultDate(layerId: DatedLayerId): DataDate | null {
     const latestDate = catalog.findLayer(layerId)?.latestDate ?? null;
     // Until the first probe ends, the link may be one that never answers.
     const isOnline = connectivity.state.hasProbed && !connectivity.state.isOffline;
     if (isOnline || !view.bounds) return latestDate;
 
-    const cachedDate = tileCache.findCachedDate(layerId, {
-      bounds: view.bounds,
-      zoom: view.camera.zoom,
-    });
-    if (cachedDate) lastCachedDates.set(layerId, cachedDate);
-    // An uncached view keeps the previous date, so that cached tiles reappear during the pan back.
-    return lastCachedDates.get(layerId) ?? latestDate;
+    const viewport = { bounds: view.bounds, zoom: view.camera.zoom };
+    return tileCache.findCachedDate(layerId, viewport) ?? latestDate;
   }
 
   function getPickedDate(overlayId: DatedLayerId): DataDate | undefined {

@@ -1,3 +1,4 @@
+import { minBy } from "es-toolkit";
 import { canPickDate } from "@/premium/accessRules";
 import type { Layer } from "@core/apiSchemas";
 import { addDays, listDates, type DataDate } from "@core/dataDates";
@@ -34,4 +35,12 @@ export function listScrubberDays(
       availability: canPickDate(date, latestDate, isPremium) ? "available" : "locked",
     };
   });
+}
+
+export function findNearestAvailableDay(
+  days: ScrubberDay[],
+  dayIndex: number,
+): ScrubberDay | undefined {
+  const availableDays = days.filter(({ availability }) => availability === "available");
+  return minBy(availableDays, (day) => Math.abs(days.indexOf(day) - dayIndex));
 }

@@ -6,8 +6,8 @@ import type { PointSample } from "@core/apiSchemas";
 import type { PointReadout } from "./pointReadout";
 
 /** Below this estimate, divers report more than the estimate too often for the range to hold. */
-const MIN_REPORT_RANGE_VISIBILITY_M = 10;
-const LOWER_REPORT_RATIO = 0.5;
+export const MIN_REPORT_RANGE_VISIBILITY_M = 10;
+export const LOWER_REPORT_RATIO = 0.5;
 
 /** Returns null where the range does not hold. */
 export function formatReportRange(visM: number, units: UnitSystem): string | null {

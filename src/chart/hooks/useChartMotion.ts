@@ -1,7 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSnapshot } from "valtio";
 import { useStores } from "@/services/storesContext";
 import type { ChartLayers } from "@core/chartMessages";
@@ -9,10 +8,10 @@ import type { ChartLayers } from "@core/chartMessages";
 export function useChartMotion(): ChartLayers["motion"] {
   const isFocused = useIsFocused();
   const { isForeground } = useSnapshot(useStores().chartPage.state);
-  // Reanimated reads the setting once, at start.
-  const [isMotionReduced, setMotionReduced] = useState(useReducedMotion());
+  const [isMotionReduced, setMotionReduced] = useState(false);
 
   useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
     const subscription = AccessibilityInfo.addEventListener(
       "reduceMotionChanged",
       setMotionReduced,

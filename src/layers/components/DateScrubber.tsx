@@ -9,7 +9,7 @@ import { playHapticTick } from "@/ui/haptics";
 import { MIN_TOUCH_SIZE } from "@/ui/theme";
 import { useLayer } from "../hooks/useLayer";
 import { useScrubGesture } from "../hooks/useScrubGesture";
-import { listScrubberDays, type ScrubberDay } from "../layerDates";
+import { findNearestAvailableDay, listScrubberDays, type ScrubberDay } from "../layerDates";
 import { ScrubberDayButton } from "./ScrubberDayButton";
 
 export function DateScrubber({ width }: { width: number }) {
@@ -27,7 +27,8 @@ export function DateScrubber({ width }: { width: number }) {
   }
 
   function handleScrub(dayIndex: number): void {
-    if (days[dayIndex].availability === "available") pickDay(days[dayIndex]);
+    const day = findNearestAvailableDay(days, dayIndex);
+    if (day && day.date !== activeLayers.state.overlayDate) pickDay(day);
   }
 
   function handlePress(day: ScrubberDay): void {

@@ -1,5 +1,5 @@
 import { Gesture } from "react-native-gesture-handler";
-import { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 /** A shorter movement is a tap on a day. */
@@ -10,6 +10,7 @@ interface ScrubOptions {
   dayWidth: number;
   viewportWidth: number;
   selectedIndex: number;
+  /** `dayIndex` can lie beyond either end of the strip. */
   onScrub(dayIndex: number): void;
 }
 
@@ -38,7 +39,7 @@ export function useScrubGesture({
         startIndex: selectedIndex,
         dayIndex: selectedIndex,
       };
-      const dayIndex = clamp(startIndex - Math.round(translationX / dayWidth), 0, dayCount - 1);
+      const dayIndex = startIndex - Math.round(translationX / dayWidth);
       drag.set({ startIndex, dayIndex, translationX });
       if (dayIndex !== previousIndex) scheduleOnRN(onScrub, dayIndex);
     })
@@ -47,10 +48,11 @@ export function useScrubGesture({
   const stripStyle = useAnimatedStyle(() => {
     const activeDrag = drag.get();
     const minOffset = viewportWidth - dayCount * dayWidth;
+    const clampOffset = (offset: number) => Math.min(Math.max(offset, minOffset), 0);
     const centeredIndex = activeDrag?.startIndex ?? selectedIndex;
-    const restOffset = clamp(viewportWidth / 2 - (centeredIndex + 0.5) * dayWidth, minOffset, 0);
+    const restOffset = clampOffset(viewportWidth / 2 - (centeredIndex + 0.5) * dayWidth);
     const translateX = activeDrag
-      ? clamp(restOffset + activeDrag.translationX, minOffset, 0)
+      ? clampOffset(restOffset + activeDrag.translationX)
       : withTiming(restOffset);
     return { transform: [{ translateX }] };
   });

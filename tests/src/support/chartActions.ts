@@ -1,0 +1,30 @@
+import { act } from "@testing-library/react-native";
+import { advanceTime } from "./renderApp";
+
+/** The centre of a visibility cell, far from any coast. */
+export const OPEN_OCEAN = { lat: -20.0625, lon: -120.0625 };
+
+export async function sendPageMessage(chartPage, message) {
+  await act(async () => chartPage.sendMessage(message));
+  await advanceTime();
+}
+
+/** Reports a view one degree across, and runs the caching that a settled view starts. */
+export async function moveChart(chartPage, { isSettled = true, ...cameraChanges } = {}) {
+  const camera = { ...OPEN_OCEAN, zoom: 8, bearingDeg: 0, pitchDeg: 0, ...cameraChanges };
+  const bounds = [camera.lon - 0.5, camera.lat - 0.5, camera.lon + 0.5, camera.lat + 0.5];
+  await sendPageMessage(chartPage, { type: "viewChanged", camera, bounds, isSettled });
+  await advanceTime(1000);
+}
+
+export function longPressChart(chartPage, position = OPEN_OCEAN) {
+  return sendPageMessage(chartPage, { type: "longPress", position });
+}
+
+export function getPageLayers(chartPage) {
+  return chartPage.getLastMessage("setLayer").layers;
+}
+
+export function getPageCamera(chartPage) {
+  return chartPage.getLastMessage("setCamera").target.camera;
+}
