@@ -1,3 +1,6 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { createPhoneServices } from "@/services/phone/phoneServices";
 import type { Services } from "@/services/services";
 import { createLoadFailureNotifier } from "@/storage/loadFailureNotice";
 import { createRecordStorage } from "@/storage/recordStorage";
@@ -9,8 +12,18 @@ const DATA_MODE = process.env.EXPO_PUBLIC_DATA_MODE ?? "sample";
 const STORAGE_KEY_PREFIX = `photic-${DATA_MODE}:`;
 const TILE_DIRECTORY_NAME = `tiles-${DATA_MODE}`;
 
+/** The API runs on the same host as Metro. */
+function getDevServerUrl(): string {
+  const hostUri = Constants.expoConfig?.hostUri;
+  if (!hostUri) throw new Error("the manifest has no hostUri; start the app with npm run dev");
+  return `http://${new URL(`http://${hostUri}`).hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+}
+
 export async function createDevServices() {
-  const platformServices = createBrowserServices(TILE_DIRECTORY_NAME);
+  const platformServices =
+    Platform.OS === "web"
+      ? createBrowserServices(TILE_DIRECTORY_NAME)
+      : createPhoneServices(getDevServerUrl(), TILE_DIRECTORY_NAME);
   const fakeBilling = await createFakeBilling(
     createRecordStorage(STORAGE_KEY_PREFIX, createLoadFailureNotifier(platformServices.dialogs)),
   );
