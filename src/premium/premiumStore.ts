@@ -43,13 +43,13 @@ export async function createPremiumStore({ storage, billing, signal }: PremiumDe
     }
   }
 
-  function setEntitlement(billingResult: Entitlement): void {
+  async function setEntitlement(billingResult: Entitlement): Promise<void> {
     const entitlement = entitlementSchema.parse(billingResult);
     // A refresh that is still in progress may have read the store before this result.
     latestRefreshId += 1;
     state.entitlement = entitlement;
     checkExpiry();
-    storage.saveRecord(ENTITLEMENT_RECORD, entitlement).catch((error: unknown) => {
+    await storage.saveRecord(ENTITLEMENT_RECORD, entitlement).catch((error: unknown) => {
       logger.error("the entitlement failed to save", error);
     });
   }
@@ -60,7 +60,7 @@ export async function createPremiumStore({ storage, billing, signal }: PremiumDe
     const refreshId = latestRefreshId;
     try {
       const entitlement = await billing.getEntitlement();
-      if (refreshId === latestRefreshId && !signal.aborted) setEntitlement(entitlement);
+      if (refreshId === latestRefreshId && !signal.aborted) await setEntitlement(entitlement);
     } catch (error) {
       logger.info("getEntitlement failed, so the last entitlement is kept", error);
     }
@@ -68,13 +68,13 @@ export async function createPremiumStore({ storage, billing, signal }: PremiumDe
 
   /** Resolves to whether the user has premium now. Rejects as `Billing.purchase` does. */
   async function purchasePlan(planId: string): Promise<boolean> {
-    setEntitlement(await billing.purchase(planId));
+    await setEntitlement(await billing.purchase(planId));
     return state.isPremium;
   }
 
   /** Resolves to whether the user has premium now. Rejects as `Billing.restore` does. */
   async function restorePurchases(): Promise<boolean> {
-    setEntitlement(await billing.restore());
+    await setEntitlement(await billing.restore());
     return state.isPremium;
   }
 

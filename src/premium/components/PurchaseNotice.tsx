@@ -1,0 +1,27 @@
+import { useEffect, type ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import { InlineNotice } from "@/ui/InlineNotice";
+import type { PurchaseOutcome } from "../hooks/usePurchases";
+
+type NoticeStyle = Omit<ComponentProps<typeof InlineNotice>, "children">;
+
+const NOTICE_STYLES: Record<PurchaseOutcome, NoticeStyle> = {
+  cancelled: { icon: "info" },
+  purchaseFailed: { icon: "warning", color: "danger" },
+  awaitingApproval: { icon: "history" },
+  restored: { icon: "checked" },
+  nothingToRestore: { icon: "info" },
+  restoreFailed: { icon: "offline", color: "danger" },
+};
+
+export function PurchaseNotice({ outcome }: { outcome: PurchaseOutcome }) {
+  const { t } = useTranslation();
+  const message = t(`premium.outcomes.${outcome}`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return <InlineNotice {...NOTICE_STYLES[outcome]}>{message}</InlineNotice>;
+}
