@@ -1,0 +1,1 @@
+export { VisibilityGuideScreen as default } from "@/settings/components/visibilityGuide/VisibilityGuideScreen";

@@ -1,0 +1,73 @@
+import { expect, test } from "@tests/e2e/support/fixtures";
+
+const SUBSCRIBE = "Subscribe for $39.99 a year";
+
+const PAYWALL_SCENES = [
+  { name: "loading", outcome: "unresponsive", expectedText: "Loading plans…" },
+  { name: "plans", outcome: "succeed", expectedText: SUBSCRIBE },
+  { name: "purchasing", outcome: "pending", button: SUBSCRIBE, expectedText: /^Waiting for/ },
+  { name: "cancelled", outcome: "cancel", button: SUBSCRIBE, expectedText: /^Purchase cancelled/ },
+  { name: "failed", outcome: "fail", button: SUBSCRIBE, expectedText: /didn’t go through/ },
+  {
+    name: "nothing-to-restore",
+    outcome: "succeed",
+    button: "Restore purchases",
+    expectedText: /^Nothing to restore/,
+  },
+  { name: "unavailable", outcome: "noPlans", expectedText: "Purchases are unavailable" },
+  { name: "unreachable", outcome: "unreachable", expectedText: "The store can’t be reached" },
+];
+
+for (const { name, outcome, button, expectedText } of PAYWALL_SCENES) {
+  test(`paywall: ${name}`, async ({ app, saveScreenshot }) => {
+    await app.open({ url: "/paywall", records: { fakeBilling: { outcome, subscription: null } } });
+    if (button) await app.getButton(button).click();
+    await expect(app.getText(expectedText)).toBeVisible();
+    await saveScreenshot(`paywall-${name}`);
+  });
+}
+
+test("settings: free", async ({ app, saveScreenshot }) => {
+  await app.open({ url: "/settings" });
+  await expect(app.getText("See plans")).toBeVisible();
+  await saveScreenshot("settings-free");
+
+  await app.getButton("Restore purchases").click();
+  await expect(app.getText(/^Nothing to restore/)).toBeVisible();
+  await saveScreenshot("settings-nothing-to-restore");
+
+  await app.getButton("Data sources").click();
+  await expect(app.getText("Copernicus Marine Service")).toBeVisible();
+  await saveScreenshot("settings-sources");
+
+  await app.getText("About the survey").scrollIntoViewIfNeeded();
+  await saveScreenshot("settings-sources-end");
+});
+
+test("settings: premium", async ({ app, saveScreenshot }) => {
+  await app.open({ url: "/settings", isPremium: true, units: "imperial" });
+  await expect(app.getText(/^Until/)).toBeVisible();
+  await saveScreenshot("settings-premium");
+
+  await app.getButton(/^Photic Premium/).click();
+  await expect(app.getText("You’re subscribed")).toBeVisible();
+  await saveScreenshot("paywall-subscribed");
+});
+
+test("settings: visibility guide", async ({ app, saveScreenshot }) => {
+  await app.open({ url: "/settings/visibility" });
+  await expect(app.getText("How visibility is estimated")).toBeVisible();
+  await saveScreenshot("settings-visibility");
+
+  await app.getText("One figure for 4 km").scrollIntoViewIfNeeded();
+  await saveScreenshot("settings-visibility-middle");
+
+  await app.getText(/^Not for navigation/).scrollIntoViewIfNeeded();
+  await saveScreenshot("settings-visibility-end");
+});
+
+test("not found", async ({ app, saveScreenshot }) => {
+  await app.open({ url: "/unknown" });
+  await expect(app.getText("This link leads nowhere")).toBeVisible();
+  await saveScreenshot("not-found");
+});
