@@ -14,6 +14,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_SHADOW, RADII, SPACING, useTheme } from "./theme";
 import { useBackButton } from "./useBackButton";
 
+/** By default a drag in any direction moves the sheet, and on Android cancels a slider's drag. */
+const DRAG_ACTIVATION_OFFSETS: [up: number, down: number] = [-12, 12];
+const DRAG_FAILURE_OFFSETS: [left: number, right: number] = [-16, 16];
+
 interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
@@ -66,6 +70,8 @@ function useCommonSheetProps(onClose: () => void) {
     // The default groups the whole sheet into one accessibility element.
     accessible: false,
     enablePanDownToClose: true,
+    activeOffsetY: DRAG_ACTIVATION_OFFSETS,
+    failOffsetX: DRAG_FAILURE_OFFSETS,
     topInset: useSafeAreaInsets().top + SPACING.sm,
     handleComponent: Grabber,
     backgroundComponent: Background,
