@@ -75,6 +75,8 @@ export function createUserLocation({
   }
 
   async function centerOnUser(): Promise<void> {
+    // A watch that started while location services were off has failed and must start again.
+    if (!state.position) stopWatching();
     if ((await requestPermission()) !== "granted") return setStatus("denied");
 
     setStatus("searching");

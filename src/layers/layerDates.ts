@@ -27,7 +27,10 @@ export function listScrubberDays(
 ): ScrubberDay[] {
   if (latestDate === null) return [];
 
-  return listDates(addDays(latestDate, -MAX_DAYS_BACK), latestDate).map((date) => {
+  const dates = listDates(addDays(latestDate, -MAX_DAYS_BACK), latestDate);
+  if (defaultDate && defaultDate < dates[0]) dates.unshift(defaultDate);
+
+  return dates.map((date) => {
     if (date === defaultDate) return { date, availability: "available" };
     if (!publishedDates.includes(date)) return { date, availability: "unpublished" };
     return {

@@ -18,19 +18,17 @@ export function ChartFooter({ isSheetOpen, sheetY }: ChartFooterProps) {
   const [legendHeight, setLegendHeight] = useState(0);
   const legendY = useSafeAreaFrame().height - paddingBottom - legendHeight;
   return (
-    <View
-      aria-hidden={isSheetOpen}
-      style={[StyleSheet.absoluteFill, styles.footer, { paddingBottom }]}
-    >
+    <View style={[StyleSheet.absoluteFill, styles.footer, { paddingBottom }]}>
       <View style={styles.controls}>
-        <ControlColumn side="left" restingY={legendY} sheetY={sheetY}>
+        <ControlColumn restingY={legendY} sheetY={sheetY}>
           <NavigationControls />
         </ControlColumn>
-        <ControlColumn side="right" restingY={legendY} sheetY={sheetY}>
+        <ControlColumn restingY={legendY} sheetY={sheetY}>
           <ViewControls />
         </ControlColumn>
       </View>
       <View
+        aria-hidden={isSheetOpen}
         style={styles.legend}
         onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
       >

@@ -14,6 +14,7 @@ import { ChartFooter } from "./ChartFooter";
 import { ChartHeader } from "./ChartHeader";
 import { ChartPage } from "./ChartPage";
 import { Crosshair } from "./Crosshair";
+import { StatusBarScrim } from "./StatusBarScrim";
 
 export function ChartScreen() {
   const { colors } = useTheme();
@@ -35,6 +36,7 @@ export function ChartScreen() {
   return (
     <View style={[styles.screen, { backgroundColor: colors.water }]}>
       <ChartPage />
+      <StatusBarScrim />
       {status === "ready" && !isSheetOpen && <Crosshair />}
       <ChartFooter isSheetOpen={isSheetOpen} sheetY={sheetY} />
       <ChartHeader isSheetOpen={isSheetOpen} />

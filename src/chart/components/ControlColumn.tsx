@@ -11,27 +11,22 @@ import { SPACING } from "@/ui/theme";
 import { CONTROL_SIZE, MIN_VISIBLE_CHART_HEIGHT } from "../chartLayout";
 
 const COLUMN_HEIGHT = 4 * CONTROL_SIZE + 3 * SPACING.md;
-const OFF_SCREEN_DISTANCE = 2 * CONTROL_SIZE;
 
 interface ControlColumnProps extends PropsWithChildren {
-  side: "left" | "right";
   /** The screen position of the edge that the column rests on when no sheet is higher. */
   restingY: number;
   sheetY: SharedValue<number>;
 }
 
-/** Rises with a sheet, and slides off the side of the screen when the sheet leaves it no room. */
-export function ControlColumn({ side, restingY, sheetY, children }: ControlColumnProps) {
+/** Rises with a sheet, and disappears when the sheet leaves it no room. */
+export function ControlColumn({ restingY, sheetY, children }: ControlColumnProps) {
   const minSheetY = useSafeAreaInsets().top + MIN_VISIBLE_CHART_HEIGHT + COLUMN_HEIGHT;
-  const offScreenX = side === "left" ? -OFF_SCREEN_DISTANCE : OFF_SCREEN_DISTANCE;
-  const hasRoom = useDerivedValue(() => sheetY.get() >= minSheetY);
-  const translateX = useDerivedValue(() => withTiming(hasRoom.get() ? 0 : offScreenX));
-  // A fade is no alternative: iOS does not draw glass under a translucent ancestor.
+  const hasRoom = useDerivedValue(() => sheetY.get() >= Math.min(minSheetY, restingY));
+  // The column shrinks instead of fading: iOS does not draw glass under a translucent ancestor.
+  const scale = useDerivedValue(() => withTiming<number>(hasRoom.get() ? 1 : 0));
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: translateX.get() },
-      { translateY: Math.min(sheetY.get() - restingY, 0) },
-    ],
+    display: scale.get() === 0 ? "none" : "flex",
+    transform: [{ translateY: Math.min(sheetY.get() - restingY, 0) }, { scale: scale.get() }],
   }));
 
   return <Animated.View style={[styles.column, positionStyle]}>{children}</Animated.View>;

@@ -16,12 +16,12 @@ interface ReadoutActionsProps {
 
 export function ReadoutActions({ position: { lat, lon }, readout }: ReadoutActionsProps) {
   const { t } = useTranslation();
-  const { services } = useStores();
+  const { services, sites } = useStores();
   const fieldOptions = useFieldOptions();
 
   function shareReadout(): void {
     if (!readout) return;
-    services.shareText(formatShareText(readout, fieldOptions)).catch(() => {
+    services.shareText(formatShareText(readout, sites.state.sites, fieldOptions)).catch(() => {
       services.dialogs.showNotice(t("readout.shareFailed", { returnObjects: true }));
     });
   }

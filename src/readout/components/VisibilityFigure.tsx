@@ -10,6 +10,7 @@ import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import type { PointReadout } from "../pointReadout";
+import { formatField } from "../readoutFields";
 import { formatReportRange, getVisibilityQuality, isSeabedVisible } from "../visibilityNotes";
 import { QualityChip } from "./QualityChip";
 import { VisibilityScale } from "./VisibilityScale";
@@ -20,16 +21,18 @@ export function VisibilityFigure({ readout, visM }: { readout: PointReadout; vis
   const { visibilityDate } = useSnapshot(useStores().activeLayers.state);
   const { sample } = readout;
   const quality = getVisibilityQuality(readout);
+  const quantity = markApproximate(formatVisibility(visM, units), quality !== "satellite");
   const reportRange = formatReportRange(visM, units);
   return (
     <>
       <View style={styles.figure}>
-        <View>
+        <View
+          accessible
+          role="group"
+          aria-label={formatField("vis", { status: "value", quantity, ownDate: null })}
+        >
           <Text variant="caption">{t("readout.fields.vis")}</Text>
-          <QuantityText
-            variant="display"
-            quantity={markApproximate(formatVisibility(visM, units), quality !== "satellite")}
-          />
+          <QuantityText variant="display" quantity={quantity} />
         </View>
         <QualityChip quality={quality} />
       </View>
