@@ -26,13 +26,16 @@ function listFileEdges(startDegrees: number, endDegrees: number): number[] {
   return range(firstEdge, endDegrees, FILE_SPAN_DEGREES);
 }
 
+/** North first, so that the cache evicts the files of a finished row before those of the next. */
 function listFileCorners([west, south, east, north]: BoundingBox): FileCorner[] {
-  return listFileEdges(south, north).flatMap((southEdge) =>
-    listFileEdges(west, east).map((westEdge) => ({
-      west: westEdge,
-      north: southEdge + FILE_SPAN_DEGREES,
-    })),
-  );
+  return listFileEdges(south, north)
+    .toReversed()
+    .flatMap((southEdge) =>
+      listFileEdges(west, east).map((westEdge) => ({
+        west: westEdge,
+        north: southEdge + FILE_SPAN_DEGREES,
+      })),
+    );
 }
 
 /** Writes the cells of `file` that lie inside `box` to `grid`, which covers exactly `box`. */

@@ -1,6 +1,6 @@
 import { dilateValues } from "@server/pipeline/dilation";
 import { mean, range } from "es-toolkit";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
 /** Returns the mean that each cell is filled with, or NaN, row by row. */

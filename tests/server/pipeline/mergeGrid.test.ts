@@ -1,5 +1,5 @@
 import { mergeGrid } from "@server/pipeline/mergeGrid";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
 /** `lat` and `lon` hold the first sample's position and the step, in degrees. */
