@@ -1,15 +1,14 @@
 import { randomUUID } from "expo-crypto";
 import { subscribe } from "valtio";
-import type { OfflineStores } from "@/offline/offlineStores";
 import { watchForeground } from "@/services/appLifecycle";
-import type { BaseStores } from "@/services/baseStores";
+import type { DataStores } from "@/services/stores";
 import { createConditionsStore } from "./conditions/conditionsStore";
 import { createSiteRefresher } from "./conditions/siteRefresher";
 import { createSitePreferences } from "./sitePreferences";
 import { createSiteStore } from "./siteStore";
 
 /** The sites refresh from the app's start, so the list is current before it is opened at sea. */
-export async function createSiteStores(stores: BaseStores & OfflineStores) {
+export async function createSiteStores(stores: DataStores) {
   const { storage, catalog, connectivity, premium, tileCache, signal } = stores;
   const [sites, sitePreferences] = await Promise.all([
     createSiteStore(storage, randomUUID),

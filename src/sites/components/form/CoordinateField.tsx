@@ -45,8 +45,7 @@ export function CoordinateField({ axis, onSubmitEditing }: CoordinateFieldProps)
   // A leading "-" or "N" is not an error while the user is still typing.
   const isErrorVisible = fieldState.isTouched || !/^[-+NSEW] ?$/i.test(value);
   const errorCode = coordinateErrorSchema.safeParse(fieldState.error?.message).data;
-  const errorMessage =
-    errorCode && t(`sites.form.coordinateErrors.${axis}.${errorCode}`);
+  const errorMessage = errorCode && t(`sites.form.coordinateErrors.${axis}.${errorCode}`);
   return (
     <TextField
       ref={ref}
