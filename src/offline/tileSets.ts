@@ -1,5 +1,6 @@
 import type { Snapshot } from "valtio";
 import type { LayerCatalog } from "@/layers/layerCatalog";
+import { findPublishedDate } from "@/layers/layerDates";
 import { canUseLayer } from "@/premium/accessRules";
 import type { Layer } from "@core/apiSchemas";
 import type { DataDate } from "@core/dataDates";
@@ -18,10 +19,10 @@ export function listEntitledTileSets(
 ): TileSet[] {
   return layers
     .filter((layer) => canUseLayer(layer.id, isPremium))
-    .map(({ id, latestDate, publishedDates, maxZoom }) => ({
-      layerId: id,
-      date: lastDate ? (publishedDates.findLast((date) => date <= lastDate) ?? null) : latestDate,
-      maxZoom,
+    .map((layer) => ({
+      layerId: layer.id,
+      date: lastDate ? findPublishedDate(layer, lastDate) : layer.latestDate,
+      maxZoom: layer.maxZoom,
     }))
     .filter(({ layerId, date }) => layerId === "bathy" || date !== null);
 }

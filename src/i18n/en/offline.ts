@@ -24,9 +24,9 @@ export const offline = {
   empty: {
     title: "Take the chart to sea",
     message:
-      "Areas you look at are saved as you go. Download a region to have every zoom level and exact readings without a signal.",
+      "Areas you look at are saved as you go. Download a region to zoom in and get exact readings without a signal.",
     noDownloadsTitle: "No downloads yet",
-    noDownloadsMessage: "A download keeps every zoom level, and stays until you delete it.",
+    noDownloadsMessage: "A download holds more detail, and stays until you delete it.",
   },
   regions: {
     title: "Downloads",

@@ -29,16 +29,15 @@ function parseTilePath(filePath: string): TileKey | null {
 export async function reconcileIndex(context: ReconciliationContext): Promise<void> {
   const { index, files, runExclusive, getCapBytes, signal } = context;
   const yieldAfterBatch = createBatchYielder();
-  const initialTiles = index.listTiles();
-  const listedPaths = new Set<string>();
+  const unlistedPaths = new Set(index.listFilePaths());
 
   async function reconcileFile(filePath: string, sizeBytes: number): Promise<void> {
-    listedPaths.add(filePath);
+    const wasIndexed = unlistedPaths.delete(filePath);
     const tile = index.findTile(filePath);
     if (tile?.bytes === sizeBytes) return;
 
-    // Files are written atomically, so one that the index lacks is a complete tile.
-    const key = tile || sizeBytes === 0 ? null : parseTilePath(filePath);
+    // Files are written atomically, so one that the index never had is a complete tile.
+    const key = tile || wasIndexed || sizeBytes === 0 ? null : parseTilePath(filePath);
     if (key && index.getTotalBytes() + sizeBytes <= getCapBytes()) {
       index.addTile(key, sizeBytes);
     } else {
@@ -75,9 +74,9 @@ export async function reconcileIndex(context: ReconciliationContext): Promise<vo
   }
 
   await reconcileDirectory("");
-  for (const { filePath, bytes } of initialTiles) {
+  for (const filePath of unlistedPaths) {
     if (signal.aborted) return;
-    if (bytes === 0 || listedPaths.has(filePath)) continue;
+    if (index.findTile(filePath)?.bytes === 0) continue;
     // The tile may have been fetched again after its directory was listed.
     await runExclusive(async () => {
       if (!(await files.readBytes(filePath))) index.removeTile(filePath);

@@ -14,7 +14,7 @@ import { createTileIndex } from "./tileIndex";
 import { findBestCoveringDate, listDrawableKeys } from "./viewCoverage";
 
 const PUBLISH_INTERVAL_MS = 250;
-export const SAVE_INTERVAL_MS = 2000;
+const SAVE_INTERVAL_MS = 2000;
 
 export interface TileCacheDependencies extends Pick<
   BaseStores,

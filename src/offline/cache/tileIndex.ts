@@ -117,7 +117,7 @@ export function createTileIndex(storage: RecordStorage) {
     loadTiles: () => shards.loadShards(registerTile),
     saveChanges: shards.saveDirtyShards,
     findTile: (filePath: string) => tilesByPath.get(filePath),
-    listTiles: () => [...tilesByPath.values()],
+    listFilePaths: () => [...tilesByPath.keys()],
     listUnpinnedTiles: () => unpinnedTiles.listTiles(),
     getPinnedBytes: () => pinnedTiles.getTotalBytes(),
     getTotalBytes,

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { Bar } from "react-native-progress";
-import { useReducedMotion } from "react-native-reanimated";
 import { SPACING, useTheme } from "@/ui/theme";
 
 const BAR_HEIGHT = 8;
@@ -17,7 +16,7 @@ export function DownloadProgressBar({ name, fraction }: { name: string; fraction
       aria-valuemax={100}
       aria-valuenow={Math.round(100 * fraction)}
       progress={fraction}
-      animated={!useReducedMotion()}
+      animated={false}
       width={null}
       height={BAR_HEIGHT}
       borderWidth={0}

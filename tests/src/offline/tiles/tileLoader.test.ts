@@ -213,6 +213,27 @@ describe("with a faulty disk", () => {
     expect(app.tileCache.state.totalBytes).toBe(0);
   });
 
+  it("replaces a substituted parent although the disk is full", async () => {
+    await app.loadTile(createKey({ z: 3 }));
+    app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
+
+    await app.loadTile(KEY);
+    await runPendingWork();
+
+    expect(await app.loadTile(KEY)).toMatchObject({ zoom: 4 });
+  });
+
+  it("stays with the parent of a tile that the page has rejected twice", async () => {
+    await app.loadTile(createKey({ z: 3 }));
+    await app.tileLoader.discardTile(KEY);
+    await app.tileLoader.discardTile(KEY);
+
+    await app.loadTile(KEY);
+    await runPendingWork();
+
+    expect(listTileRequests(app.server)).not.toContain(PATH);
+  });
+
   it("keeps a tile after a transient read error", async () => {
     await app.loadTile(KEY);
     await app.setConnected(false);
