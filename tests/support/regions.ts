@@ -1,0 +1,17 @@
+import { getRegionArea } from "@/offline/regions/regionTiles";
+import { listEntitledTileSets } from "@/offline/tileSets";
+
+/** Returns a queued region of the free layers. `layers` is a response of `GET /layers`. */
+export function createRegion(name, view, layers) {
+  return {
+    id: name,
+    name,
+    ...getRegionArea(view),
+    layers: listEntitledTileSets(layers, false),
+    pendingLayers: null,
+    bytes: 0,
+    state: "queued",
+    isNew: true,
+    isStorageFull: false,
+  };
+}
