@@ -9,6 +9,7 @@ import { browserLocation } from "./browserLocation";
 import { browserNetwork } from "./browserNetwork";
 import { IframeChartHost } from "./IframeChartHost";
 import { loadPreviewFont } from "./previewFont";
+import { polyfillTextInputState } from "./textInputState";
 
 /** Playwright sets this localStorage key, because its server listens on a random port. */
 const SERVER_URL_KEY = "previewServerUrl";
@@ -17,6 +18,7 @@ export function createBrowserServices(
   tileDirectoryName: string,
 ): Omit<Services, "billing" | "storageKeyPrefix"> {
   loadPreviewFont();
+  polyfillTextInputState();
   const devServerUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
   return {
     serverUrl: localStorage.getItem(SERVER_URL_KEY) ?? devServerUrl,
