@@ -1,6 +1,7 @@
 import type { ChartLayers, ChartMarkers, ChartTheme } from "@core/chartMessages";
 import type { ValueRange } from "@core/colorRamps";
 import type { Feature } from "geojson";
+import type { ParticleMesh } from "./particles/particleMesh";
 import type { StoredLayerId } from "./tiles/tileStore";
 
 /** Everything that the chart draws, apart from the camera, which MapLibre holds. */
@@ -16,7 +17,8 @@ export interface ChartState {
   /** Changes for a layer when better tiles than the drawn ones may be available. */
   layerRevisions: Partial<Record<StoredLayerId, number>>;
   contourFeatures: Feature[];
-  currentFeatures: Feature[];
+  arrowFeatures: Feature[];
+  particleMesh: ParticleMesh | null;
   hatchFeatures: Feature[];
 }
 
@@ -32,7 +34,8 @@ let state: ChartState = {
   temperatureRange: null,
   layerRevisions: {},
   contourFeatures: [],
-  currentFeatures: [],
+  arrowFeatures: [],
+  particleMesh: null,
   hatchFeatures: [],
 };
 
@@ -59,7 +62,7 @@ export function incrementLayerRevision(layerId: StoredLayerId): void {
   });
 }
 
-/** Particles are draped on the terrain as a texture, which is too costly to redraw every frame. */
+/** Particles are drawn on a flat sea, so 3D uses arrows, which follow the terrain. */
 export function getCurrentSymbol({ layers, isTilted }: ChartState): "particles" | "arrows" | null {
   if (layers.overlay?.layerId !== "currents" || layers.motion === "paused") return null;
   return layers.motion === "reduced" || isTilted ? "arrows" : "particles";

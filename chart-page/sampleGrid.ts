@@ -7,7 +7,7 @@ import {
 } from "@core/mercatorGrid";
 import type { TileCoordinates, TileRange } from "@core/tileCoordinates";
 
-/** The side of every raster tile that the page renders. One is as wide as a value tile. */
+/** The side of a raster tile on screen. One is as wide as a value tile. */
 export const RASTER_TILE_SIZE_PX = 256;
 
 /** Evenly spaced points in Web Mercator world coordinates. `x` exceeds 1 east of 180°. */
@@ -38,11 +38,18 @@ export function createRangeGrid(
   };
 }
 
-export function createPixelGrid({ z, x, y }: TileCoordinates): SampleGrid {
-  return createRangeGrid(
-    { z, firstX: x, firstY: y, columnCount: 1, rowCount: 1 },
-    RASTER_TILE_SIZE_PX,
-  );
+export function createPixelGrid({ z, x, y }: TileCoordinates, sizePx: number): SampleGrid {
+  return createRangeGrid({ z, firstX: x, firstY: y, columnCount: 1, rowCount: 1 }, sizePx);
+}
+
+export function addGridBorder(grid: SampleGrid, sampleCount: number): SampleGrid {
+  return {
+    firstX: grid.firstX - sampleCount * grid.spacing,
+    firstY: grid.firstY - sampleCount * grid.spacing,
+    spacing: grid.spacing,
+    columnCount: grid.columnCount + 2 * sampleCount,
+    rowCount: grid.rowCount + 2 * sampleCount,
+  };
 }
 
 /** The longer side of `box` gets `maxSampleCount` samples. */

@@ -1,5 +1,5 @@
 // The JSON messages between the app and the chart page.
-import { z } from "zod";
+import * as z from "zod";
 import { valueRangeSchema } from "./colorRamps";
 import type { DataDate } from "./dataDates";
 import { boundingBoxSchema, positionSchema, type BoundingBox, type Position } from "./geography";

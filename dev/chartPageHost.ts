@@ -17,7 +17,7 @@ import { pathToFileURL } from "node:url";
 import { FileSource, PMTiles } from "pmtiles";
 import { BASEMAP_PATH, CHART_PAGE_PATH } from "../scripts/assets/assetPaths";
 
-export const LIGHT_CHART_THEME: ChartTheme = {
+const LIGHT_CHART_THEME: ChartTheme = {
   isDark: false,
   land: "#F1EDE2",
   coastline: "#B9B29F",
@@ -47,7 +47,7 @@ const NO_LAYERS: ChartLayers = {
   tileRevision: 0,
 };
 
-export type TileProvider = (key: TileKey) => TileResponse | Promise<TileResponse>;
+type TileProvider = (key: TileKey) => TileResponse | Promise<TileResponse>;
 
 export interface ChartScene {
   camera: Partial<Camera>;

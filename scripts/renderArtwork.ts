@@ -1,5 +1,6 @@
-// Usage: npm run artwork. Renders the layer thumbnails and the paywall picture with the chart page,
-// on the sample ocean in a temporary database. The pictures are committed.
+// Usage: npm run artwork -- SERVER_URL, with the API address of `npm run dev`. Renders the layer
+// thumbnails and the paywall picture with the chart page. The pictures are committed.
+import { layerListSchema } from "@core/apiSchemas";
 import type { ChartLayers, TileResponse } from "@core/chartMessages";
 import { LAYER_IDS, type LayerId } from "@core/layers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
@@ -9,19 +10,12 @@ import {
   DARK_CHART_THEME,
   type ChartScene,
 } from "@dev/chartPageHost";
-import { createTemporaryDatabase } from "@dev/database";
-import { createDevServer } from "@dev/devServer";
-import { publishSampleData } from "@dev/sampleData";
-import { createSampleSources } from "@dev/sources/sampleSources";
 import { chromium } from "@playwright/test";
 import { getChromiumLaunchOptions } from "@tests/support/chromium";
+import { keyBy } from "es-toolkit";
 import { join } from "node:path";
 import sharp from "sharp";
 import { PROJECT_DIRECTORY } from "./assets/assetPaths";
-
-const SAMPLE_DATE = "2026-03-12";
-const MAX_ZOOMS = { vis: 3, sst: 4, chl: 3, truecolor: 7, currents: 2, bathy: 4 };
-const DAY_COUNTS = { vis: 6, sst: 1, chl: 1, truecolor: 1, currents: 1 };
 
 const THUMBNAIL_PAGE = { viewport: { width: 112, height: 112 }, deviceScaleFactor: 1.5 };
 const HERO_PAGE = { viewport: { width: 585, height: 400 }, deviceScaleFactor: 2 };
@@ -30,28 +24,34 @@ const THUMBNAIL_CAMERAS: Record<LayerId, ChartScene["camera"]> = {
   vis: { lat: 25.4, lon: -81, zoom: 3.9 },
   sst: { lat: 36.5, lon: -72.5, zoom: 2.6 },
   chl: { lat: 27.5, lon: -87.5, zoom: 2.8 },
-  truecolor: { lat: 25, lon: -78.8, zoom: 3.6 },
+  truecolor: { lat: 26, lon: 53, zoom: 3.1 },
   currents: { lat: 30.5, lon: -77.5, zoom: 3.4 },
-  bathy: { lat: 19, lon: -67.5, zoom: 3.3 },
+  bathy: { lat: 24, lon: -76.5, zoom: 3.5 },
 };
 const HERO_CAMERA = { lat: 38, lon: -67.5, zoom: 4.2 };
 
-const sources = createSampleSources(MAX_ZOOMS);
+const serverUrl = process.argv[2];
+if (!URL.canParse(serverUrl)) {
+  console.error(`SERVER_URL must be a URL, received ${serverUrl}`);
+  process.exit(1);
+}
+
+const layersResponse = await fetch(new URL("/layers", serverUrl));
+const layersById = keyBy(layerListSchema.parse(await layersResponse.json()), ({ id }) => id);
 const browser = await chromium.launch(getChromiumLaunchOptions());
-const temporaryDatabase = await createTemporaryDatabase();
-const { server, database } = await createDevServer(temporaryDatabase.url, sources);
 
 async function provideTile(key: TileKey): Promise<TileResponse> {
-  const { statusCode, rawPayload } = await server.inject(`/tiles/${formatTilePath(key)}`);
-  if (statusCode === 200) return createLoadedResponse(key.z, rawPayload);
-  return { status: statusCode === 204 ? "empty" : "unavailable" };
+  const response = await fetch(new URL(`/tiles/${formatTilePath(key)}`, serverUrl));
+  if (!response.ok) throw new Error(`${response.url} returned HTTP ${response.status}`);
+  if (response.status === 204) return { status: "empty" };
+  return createLoadedResponse(key.z, new Uint8Array(await response.arrayBuffer()));
 }
 
 function getLayers(layerId: LayerId): Partial<ChartLayers> {
+  const { latestDate, maxZoom } = layersById[layerId];
   return {
-    overlay:
-      layerId === "bathy" ? null : { layerId, date: SAMPLE_DATE, maxZoom: MAX_ZOOMS[layerId] },
-    bathymetry: { maxZoom: MAX_ZOOMS.bathy, isShaded: true },
+    overlay: layerId === "bathy" ? null : { layerId, date: latestDate, maxZoom },
+    bathymetry: { maxZoom: layersById.bathy.maxZoom, isShaded: true },
   };
 }
 
@@ -71,27 +71,19 @@ async function renderPicture(assetPath: string, pageOptions: typeof HERO_PAGE, s
 }
 
 try {
-  await publishSampleData({
-    database,
-    sources,
-    latestDate: SAMPLE_DATE,
-    selection: { dayCounts: DAY_COUNTS, hasBathymetry: true },
-  });
   for (const layerId of LAYER_IDS) {
     await renderPicture(`thumbnails/${layerId}.jpg`, THUMBNAIL_PAGE, {
       camera: THUMBNAIL_CAMERAS[layerId],
       layers: getLayers(layerId),
-      opacity: { overlay: 1, bathymetry: layerId === "bathy" ? 1 : 0 },
+      opacity: { overlay: 1, bathymetry: layerId === "bathy" ? 0.85 : 0 },
     });
   }
   await renderPicture("paywall-hero.jpg", HERO_PAGE, {
     camera: HERO_CAMERA,
     layers: getLayers("sst"),
     theme: DARK_CHART_THEME,
-    opacity: { overlay: 1, bathymetry: 0.5 },
+    opacity: { overlay: 1, bathymetry: 0.3 },
   });
 } finally {
   await browser.close();
-  await server.close();
-  await temporaryDatabase.drop();
 }

@@ -1,10 +1,10 @@
 import type { LayerSpecification, StyleSpecification } from "maplibre-gl";
 import type { ThemedChartState } from "../chartState";
 import { buildImageryTintLayer, buildLandLayers, buildTownLayer } from "./basemapLayers";
-import { buildArrowLayer, buildParticleLayers } from "./currentLayers";
 import { buildMarkerLayers } from "./markerLayers";
 import { buildSources } from "./sources";
 import {
+  buildArrowLayer,
   buildDepthLayer,
   buildHatchLayer,
   buildHillshadeLayer,
@@ -27,13 +27,7 @@ function buildSurfaceLayers(state: ThemedChartState): LayerSpecification[] {
       buildImageryTintLayer(state),
     ];
   }
-  return [
-    ...overlayLayers,
-    buildHatchLayer(state),
-    CONTOUR_LINE_LAYER,
-    ...buildParticleLayers(state),
-    ...buildLandLayers(state),
-  ];
+  return [...overlayLayers, buildHatchLayer(state), CONTOUR_LINE_LAYER, ...buildLandLayers(state)];
 }
 
 export function buildChartStyle(state: ThemedChartState): StyleSpecification {

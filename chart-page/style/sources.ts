@@ -32,8 +32,8 @@ function createRasterSource(
   };
 }
 
-function createFeatureSource(features: Feature[]) {
-  return { type: "geojson", data: { type: "FeatureCollection", features }, tolerance: 0 } as const;
+function createFeatureSource(features: Feature[]): SourceSpecification {
+  return { type: "geojson", data: { type: "FeatureCollection", features }, tolerance: 0 };
 }
 
 function createMarkerFeatures({ sites, selectedPosition, userPosition }: ChartMarkers): Feature[] {
@@ -59,7 +59,7 @@ export function buildSources(state: ChartState): Record<string, SourceSpecificat
     },
     hatching: createFeatureSource(state.hatchFeatures),
     contours: createFeatureSource(state.contourFeatures),
-    currents: { ...createFeatureSource(state.currentFeatures), lineMetrics: true },
+    arrows: createFeatureSource(state.arrowFeatures),
     markers: createFeatureSource(createMarkerFeatures(state.markers)),
   };
   if (overlay?.date && (overlay.layerId !== "sst" || state.temperatureRange)) {

@@ -7,13 +7,10 @@ import {
   type ChartState,
   type ThemedChartState,
 } from "../chartState";
+import { createParticleLayer } from "../particles/particleLayer";
 import { hasPageFailed } from "../recovery";
 import { buildChartStyle } from "./chartStyle";
-import { getParticleGradient, PARTICLE_LAYER_IDS } from "./currentLayers";
 import type { TiledSourceId } from "./sources";
-
-/** Every second frame of a 60 Hz display. Each particle frame repaints the whole map. */
-const MIN_PARTICLE_INTERVAL_MS = 30;
 
 const RASTER_SOURCE_IDS = ["overlay", "depth", "hillshade"] as const;
 
@@ -46,39 +43,21 @@ function applyState(map: MapLibreMap, state: ThemedChartState, previousState: Ch
   }
 }
 
-/** Applies state changes to the map at most once a frame, and animates the particles. */
+/** Applies state changes to the map, at most once a frame. */
 export function startStyleUpdates(map: MapLibreMap): void {
+  const particleLayer = createParticleLayer(map);
   let appliedState: ChartState | undefined;
-  let isFrameRequested = false;
-  let particleTimeMs = 0;
 
-  const advanceParticles = (timeMs: number) => {
-    if (timeMs - particleTimeMs < MIN_PARTICLE_INTERVAL_MS) return;
-    particleTimeMs = timeMs;
-    PARTICLE_LAYER_IDS.forEach((layerId, phaseIndex) => {
-      map.setPaintProperty(layerId, "line-gradient", getParticleGradient(phaseIndex, timeMs), {
-        validate: false,
-      });
-    });
-  };
-  const updateFrame = () => {
-    isFrameRequested = false;
+  const applyLatestState = () => {
     const state = getChartState();
     const { theme, hasCamera } = state;
-    if (!theme || !hasCamera || hasPageFailed()) return;
+    if (state === appliedState || !theme || !hasCamera || hasPageFailed()) return;
 
-    if (state !== appliedState) applyState(map, { ...state, theme }, appliedState ?? state);
+    // A style cannot describe a custom layer, so it would not keep this one's position.
+    if (map.getLayer(particleLayer.id)) map.removeLayer(particleLayer.id);
+    applyState(map, { ...state, theme }, appliedState ?? state);
+    if (getCurrentSymbol(state) === "particles") map.addLayer(particleLayer, "coastline");
     appliedState = state;
-    if (getCurrentSymbol(state) === "particles" && state.currentFeatures.length > 0) {
-      advanceParticles(performance.now());
-      requestFrame();
-    }
   };
-  const requestFrame = () => {
-    if (!isFrameRequested) requestAnimationFrame(updateFrame);
-    isFrameRequested = true;
-  };
-
-  subscribeToChartState(requestFrame);
-  requestFrame();
+  subscribeToChartState(() => requestAnimationFrame(applyLatestState));
 }

@@ -1,7 +1,7 @@
 import type { LayerSpecification, RasterLayerSpecification } from "maplibre-gl";
 import type { ThemedChartState } from "../chartState";
 import { getFontStack } from "./fonts";
-import { getHatchImageId } from "./images";
+import { ARROW_IMAGE_ID, getHatchImageId } from "./images";
 import type { TiledSourceId } from "./sources";
 
 /** Labels on water are white with this halo, which works over every ramp in both themes. */
@@ -49,6 +49,23 @@ export function buildHatchLayer({ theme }: ThemedChartState): LayerSpecification
     source: "hatching",
     // Antialiasing would outline each tile of a hatched area.
     paint: { "fill-pattern": getHatchImageId(theme.isDark), "fill-antialias": false },
+  };
+}
+
+export function buildArrowLayer({ opacity }: ThemedChartState): LayerSpecification {
+  return {
+    id: "current-arrows",
+    type: "symbol",
+    source: "arrows",
+    layout: {
+      "icon-image": ARROW_IMAGE_ID,
+      "icon-rotate": ["get", "directionDeg"],
+      "icon-rotation-alignment": "map",
+      "icon-size": ["interpolate", ["linear"], ["get", "speedMs"], 0, 0.5, 1, 1.1],
+      "icon-allow-overlap": true,
+      "icon-ignore-placement": true,
+    },
+    paint: { "icon-opacity": opacity.overlay },
   };
 }
 

@@ -18,7 +18,24 @@ type TileLoader = (
   tile: TileCoordinates,
   signal: AbortSignal,
 ) => Promise<ImageBitmap | ArrayBufferLike | null>;
-type PixelJob = (request: FieldRequest) => Promise<Pixels | null>;
+
+interface PixelJob {
+  /** The samples that the job needs beyond each edge of its tile. */
+  borderSampleCount: number;
+  renderPixels: (request: FieldRequest, isEnlarged: boolean) => Promise<Pixels | null>;
+}
+
+const HILLSHADE_JOB: PixelJob = {
+  borderSampleCount: 1,
+  renderPixels: (request) => tileWorker.renderHillshade(request),
+};
+const TERRAIN_JOB: PixelJob = {
+  borderSampleCount: 0,
+  renderPixels: (request) => tileWorker.renderTerrain(request),
+};
+
+/** From here a cell is 4 px wide. Its corners show, and an image of half the size loses nothing. */
+const ENLARGED_ZOOM_DIFFERENCE = 2;
 
 /** MapLibre falls back to the parent tile when an error has the status 404. */
 class TileNotFoundError extends Error {
@@ -29,24 +46,26 @@ async function renderRasterTile(
   layer: ValueLayer,
   tile: TileCoordinates,
   signal: AbortSignal,
-  postJob: PixelJob,
+  job: PixelJob,
 ) {
   // A 256 px tile is one zoom level deeper than the chart, whose zoom counts 512 px tiles.
-  const pixels = await runFieldJob(
-    layer,
-    { grid: createPixelGrid(tile), chartZoom: tile.z - 1, signal },
-    postJob,
+  const chartZoom = tile.z - 1;
+  const isEnlarged = chartZoom - layer.maxZoom >= ENLARGED_ZOOM_DIFFERENCE;
+  const sizePx = isEnlarged ? RASTER_TILE_SIZE_PX / 2 : RASTER_TILE_SIZE_PX;
+  const grid = addGridBorder(createPixelGrid(tile, sizePx), job.borderSampleCount);
+  const pixels = await runFieldJob(layer, { grid, chartZoom, signal }, (request) =>
+    job.renderPixels(request, isEnlarged),
   );
   // WebGL uploads an ImageBitmap as it is, and MapLibre blends premultiplied colours.
   return (
     pixels &&
-    createImageBitmap(new ImageData(pixels, RASTER_TILE_SIZE_PX), {
+    createImageBitmap(new ImageData(pixels, sizePx), {
       premultiplyAlpha: "premultiply",
     })
   );
 }
 
-async function renderSeabedTile(tile: TileCoordinates, signal: AbortSignal, postJob: PixelJob) {
+async function renderSeabedTile(tile: TileCoordinates, signal: AbortSignal, job: PixelJob) {
   const { bathymetry } = getChartState().layers;
   return (
     bathymetry &&
@@ -54,13 +73,16 @@ async function renderSeabedTile(tile: TileCoordinates, signal: AbortSignal, post
       { layerId: "bathy", date: null, maxZoom: bathymetry.maxZoom },
       tile,
       signal,
-      postJob,
+      job,
     )
   );
 }
 
 function createColorJob(ramp: ColorRamp): PixelJob {
-  return (request) => tileWorker.renderColors(request, ramp);
+  return {
+    borderSampleCount: 0,
+    renderPixels: (request, isEnlarged) => tileWorker.renderColors(request, ramp, isEnlarged),
+  };
 }
 
 const loadOverlayTile: TileLoader = async (tile, signal) => {
@@ -80,9 +102,7 @@ const loadOverlayTile: TileLoader = async (tile, signal) => {
 };
 
 const loadTerrainTile: TileLoader = async (tile, signal) => {
-  const image = await renderSeabedTile(tile, signal, (request) =>
-    tileWorker.renderTerrain(request),
-  );
+  const image = await renderSeabedTile(tile, signal, TERRAIN_JOB);
   if (!image) throw new TileNotFoundError(`no bathymetry for tile ${tile.z}/${tile.x}/${tile.y}`);
   return image;
 };
@@ -97,8 +117,7 @@ const TILE_LOADERS: Record<TiledSourceId, TileLoader> = {
   overlay: loadOverlayTile,
   terrain: loadTerrainTile,
   depth: (tile, signal) => renderSeabedTile(tile, signal, createColorJob(LAYER_RAMPS.bathy)),
-  hillshade: (tile, signal) =>
-    renderSeabedTile(tile, signal, (request) => tileWorker.renderHillshade(request)),
+  hillshade: (tile, signal) => renderSeabedTile(tile, signal, HILLSHADE_JOB),
 };
 
 export function registerTileProtocols(): void {

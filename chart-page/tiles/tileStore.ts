@@ -1,8 +1,8 @@
 import type { RequestedTile, TileResponse } from "@core/chartMessages";
+import { SharedRequests } from "@core/sharedRequests";
 import { formatTilePath } from "@core/tileKey";
 import { delay } from "es-toolkit";
 import { LRUCache } from "lru-cache";
-import { SharedRequests } from "./sharedRequests";
 import type { ResolvedTile } from "./tileTypes";
 
 export type StoredLayerId = RequestedTile["layerId"];
@@ -67,6 +67,7 @@ export class TileStore {
   }
 
   async loadTile(key: RequestedTile, signal: AbortSignal): Promise<TileResponse> {
+    signal.throwIfAborted();
     const cacheKey = getCacheKey(key);
     return (
       this.cachedTiles.get(cacheKey)?.response ??

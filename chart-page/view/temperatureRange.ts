@@ -9,12 +9,15 @@ import type { ChartView } from "./chartView";
 import { createLatestTask } from "./latestTask";
 import { fitTemperatureRange } from "./temperatureFit";
 
-type SpreadInput = { layer: ValueLayer; view: ChartView; revision: number | undefined } | null;
+interface SpreadInput {
+  layer: ValueLayer;
+  view: ChartView;
+  revision: number | undefined;
+}
 
 const MAX_SAMPLES_PER_SIDE = 96;
 
 async function measureSpread(input: SpreadInput, signal: AbortSignal): Promise<ValueRange | null> {
-  if (!input) return null;
   const { bounds, camera } = input.view;
   const area = {
     grid: createBoxGrid(bounds, MAX_SAMPLES_PER_SIDE),

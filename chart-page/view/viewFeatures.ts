@@ -1,4 +1,4 @@
-// Contours, currents and hatching are built for the tiles under the whole view. As vector tiles
+// Contours, current symbols and hatching are built for the tiles under the whole view. As vector tiles
 // they would need data at another zoom and far off screen, and their lines would be cut at edges.
 import { BASEMAP_MAX_ZOOM } from "@core/basemap";
 import type { ChartLayers } from "@core/chartMessages";
@@ -11,6 +11,7 @@ import { getCurrentSymbol, updateChartState, type ChartState } from "../chartSta
 import { createBoxFeature } from "../geojson";
 import { createRangeGrid } from "../sampleGrid";
 import { isAvailable, runFieldJob, tileStore, type JobArea } from "../tiles/tileLoading";
+import type { FieldRequest } from "../tiles/tileTypes";
 import { tileWorker } from "../tiles/tileWorker";
 import type { ChartView } from "./chartView";
 import { createLatestTask } from "./latestTask";
@@ -21,9 +22,8 @@ interface FeatureInput<Layer> {
   range: TileRange;
   revision: number | undefined;
 }
-type HatchInput = FeatureInput<ChartLayers["overlay"]>;
+type OverlayInput = FeatureInput<ChartLayers["overlay"]>;
 type ContourInput = FeatureInput<ChartLayers["contours"]> & { basemapRange: TileRange };
-type CurrentInput = HatchInput & { symbol: "particles" | "arrows" };
 
 const CONTOUR_SAMPLES_PER_TILE = 80;
 const CURRENT_SAMPLES_PER_TILE = 30;
@@ -45,16 +45,19 @@ async function loadContours({ layer, range, basemapRange }: ContourInput, signal
   );
 }
 
-function loadCurrents({ layer, range, symbol }: CurrentInput, signal: AbortSignal) {
-  return runFieldJob(
-    { ...layer, layerId: "currents" },
-    createJobArea(range, CURRENT_SAMPLES_PER_TILE, signal),
-    (request) =>
-      symbol === "arrows" ? tileWorker.buildArrows(request) : tileWorker.buildStreamlines(request),
-  );
+function createCurrentLoader<Result>(postJob: (request: FieldRequest) => Promise<Result>) {
+  return ({ layer, range }: OverlayInput, signal: AbortSignal) =>
+    runFieldJob(
+      { ...layer, layerId: "currents" },
+      createJobArea(range, CURRENT_SAMPLES_PER_TILE, signal),
+      postJob,
+    );
 }
 
-async function loadHatching({ layer: { layerId, date }, range }: HatchInput, signal: AbortSignal) {
+async function loadHatching(
+  { layer: { layerId, date }, range }: OverlayInput,
+  signal: AbortSignal,
+) {
   if (date === null) return [createBoxFeature([-180, -90, 180, 90])];
 
   const keys = listTilesInRange(range).map((tile) => ({ ...tile, layerId, date }));
@@ -64,20 +67,20 @@ async function loadHatching({ layer: { layerId, date }, range }: HatchInput, sig
     .map(({ key }) => createBoxFeature(getTileBounds(key)));
 }
 
-/** A null input clears the features. */
-function createFeatureTask<Input>(
-  stateKey: "contourFeatures" | "currentFeatures" | "hatchFeatures",
-  loadFeatures: (input: Input, signal: AbortSignal) => Promise<Feature[] | null>,
-) {
-  return createLatestTask(
-    async (input: Input | null, signal) => (input === null ? null : loadFeatures(input, signal)),
-    (features) => updateChartState({ [stateKey]: features ?? [] }),
-  );
-}
-
-const updateContours = createFeatureTask("contourFeatures", loadContours);
-const updateCurrents = createFeatureTask("currentFeatures", loadCurrents);
-const updateHatching = createFeatureTask("hatchFeatures", loadHatching);
+const updateContours = createLatestTask(loadContours, (features) =>
+  updateChartState({ contourFeatures: features ?? [] }),
+);
+const updateHatching = createLatestTask(loadHatching, (features) =>
+  updateChartState({ hatchFeatures: features ?? [] }),
+);
+const updateArrows = createLatestTask(
+  createCurrentLoader((request) => tileWorker.buildArrows(request)),
+  (features) => updateChartState({ arrowFeatures: features ?? [] }),
+);
+const updateParticles = createLatestTask(
+  createCurrentLoader((request) => tileWorker.buildParticles(request)),
+  (particleMesh) => updateChartState({ particleMesh }),
+);
 
 export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartView): void {
   const { overlay, contours } = state.layers;
@@ -88,15 +91,15 @@ export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartV
     bounds,
     clampToRange(Math.floor(camera.zoom), 0, BASEMAP_MAX_ZOOM),
   );
+  const currentInput = overlay?.date
+    ? { layer: overlay, range, revision: revisions.currents }
+    : null;
 
   void updateContours(
     contours && { layer: contours, range, basemapRange, revision: revisions.vis },
   );
-  void updateCurrents(
-    overlay?.date && symbol
-      ? { layer: overlay, range, symbol, revision: revisions.currents }
-      : null,
-  );
+  void updateArrows(symbol === "arrows" ? currentInput : null);
+  void updateParticles(symbol === "particles" ? currentInput : null);
   void updateHatching(
     overlay && {
       layer: overlay,

@@ -12,7 +12,7 @@ const BLUR_KERNEL_SCALE = 4;
 const FEATHER_STRENGTH = 0.4;
 
 /** Keeps a cell with data opaque also in a channel that is too narrow to survive the blur. */
-const MIN_DATA_CELL_VALIDITY = 0.45;
+const DATA_CELL_VALIDITY = 0.45;
 
 /**
  * Resamples `cells` so that they fade into their gaps, which rounds the square outlines that
@@ -23,29 +23,21 @@ export function resampleWithFeathering(
   columnOffsets: SampleOffsets,
   rowOffsets: SampleOffsets,
 ): SampledField {
-  const blurredCells = blurGrid(cells, BLUR_KERNEL_SCALE);
-  const hasData = (index: number) => !Number.isNaN(cells.planes[0][index]);
-  const agePlaneIndex = cells.planes.length - 1;
-
-  const filledPlanes = blurredCells.planes.map((blurredPlane, planeIndex) =>
-    planeIndex === agePlaneIndex
-      ? blurredPlane
-      : blurredPlane.map((value, index) =>
-          hasData(index) ? cells.planes[planeIndex][index] : value,
-        ),
-  );
-  const cellValidity = blurredCells.validity.map((validity, index) =>
-    Math.max(validity * FEATHER_STRENGTH, hasData(index) ? MIN_DATA_CELL_VALIDITY : 0),
-  );
+  const { planes, validity } = blurGrid(cells, BLUR_KERNEL_SCALE);
+  const bandCount = planes.length - 1;
+  for (let index = 0; index < validity.length; index += 1) {
+    if (Number.isNaN(cells.planes[0][index])) {
+      validity[index] *= FEATHER_STRENGTH;
+      continue;
+    }
+    validity[index] = DATA_CELL_VALIDITY;
+    for (let band = 0; band < bandCount; band += 1) planes[band][index] = cells.planes[band][index];
+  }
 
   const field = resampleGrid(
-    { ...cells, planes: [...filledPlanes, cellValidity] },
+    { ...cells, planes: [...planes, validity] },
     columnOffsets,
     rowOffsets,
   );
-  return {
-    ...field,
-    planes: field.planes.slice(0, -1),
-    validity: field.planes[filledPlanes.length],
-  };
+  return { ...field, planes: field.planes.slice(0, -1), validity: field.planes[planes.length] };
 }

@@ -16,8 +16,6 @@ import { getTileCells } from "./tileCells";
 /** A window that crosses 180° overlaps the copy of the world to the west or east. */
 const WORLD_COPY_INDICES = [-1, 0, 1];
 
-const MAX_FEATHERED_CELLS_PER_SAMPLE = 0.6;
-
 /** The sources of these layers resolve nothing under a few cells, so finer steps are artefacts. */
 const SMOOTHING_KERNEL_SCALES: Partial<Record<ValueLayerId, number>> = { sst: 3, currents: 2 };
 
@@ -86,11 +84,8 @@ function smoothCells(cells: CellGrid, kernelScale: number): CellGrid {
   return blurredCells;
 }
 
-/** Like `sampleField`, with feathered gaps where cells are large enough to show their corners. */
+/** Like `sampleField`, for cells that are large enough on screen to show their corners. */
 export function sampleFeatheredField(request: FieldRequest): SampledField {
-  if (getCellsPerSample(request.grid, request.window.zoom) > MAX_FEATHERED_CELLS_PER_SAMPLE) {
-    return sampleField(request);
-  }
   const cells = assembleWindow(request);
   const kernelScale = SMOOTHING_KERNEL_SCALES[request.tiles[0].key.layerId];
   return resampleWithFeathering(

@@ -27,8 +27,9 @@ const SPLINE_TAP_COUNT = 4;
 
 /** The cubic B-spline never overshoots, and its slope is continuous, so contours have no kinks. */
 function getSplineWeight(distance: number): number {
-  if (distance < 1) return 2 / 3 - distance ** 2 + distance ** 3 / 2;
-  return distance < 2 ? (2 - distance) ** 3 / 6 : 0;
+  if (distance < 1) return 2 / 3 + distance * distance * (distance / 2 - 1);
+  const remainder = Math.max(2 - distance, 0);
+  return (remainder * remainder * remainder) / 6;
 }
 
 function createAxisFilter(
@@ -56,17 +57,34 @@ function filterRows(plane: Float32Array, rowLength: number, filter: AxisFilter):
   const { sampleCount, tapCount, cellIndices, weights } = filter;
   const rowCount = plane.length / rowLength;
   const result = new Float32Array(sampleCount * rowCount);
-  for (let row = 0; row < rowCount; row += 1) {
-    const rowStart = row * rowLength;
-    for (let sample = 0; sample < sampleCount; sample += 1) {
-      let sum = 0;
-      for (let tap = sample * tapCount; tap < (sample + 1) * tapCount; tap += 1) {
-        sum += plane[rowStart + cellIndices[tap]] * weights[tap];
-      }
-      result[sample * rowCount + row] = sum;
+  // This is the page's hottest loop. Taking four taps at a time keeps their weights in registers.
+  for (let tap = 0; tap < weights.length; tap += SPLINE_TAP_COUNT) {
+    const cell0 = cellIndices[tap];
+    const cell1 = cellIndices[tap + 1];
+    const cell2 = cellIndices[tap + 2];
+    const cell3 = cellIndices[tap + 3];
+    const weight0 = weights[tap];
+    const weight1 = weights[tap + 1];
+    const weight2 = weights[tap + 2];
+    const weight3 = weights[tap + 3];
+    const resultStart = Math.floor(tap / tapCount) * rowCount;
+    for (let row = 0, rowStart = 0; row < rowCount; row += 1, rowStart += rowLength) {
+      result[resultStart + row] +=
+        plane[rowStart + cell0] * weight0 +
+        plane[rowStart + cell1] * weight1 +
+        plane[rowStart + cell2] * weight2 +
+        plane[rowStart + cell3] * weight3;
     }
   }
   return result;
+}
+
+/** Most validity and age planes are uniform, and need no filtering. */
+function isUniform(plane: Float32Array): boolean {
+  for (let index = 1; index < plane.length; index += 1) {
+    if (plane[index] !== plane[0]) return false;
+  }
+  return true;
 }
 
 function createValidityMask(plane: Float32Array): Float32Array {
@@ -96,7 +114,9 @@ export function resampleGrid(
   const columnFilter = createAxisFilter(columnOffsets, cells.columnCount, kernelScale);
   const rowFilter = createAxisFilter(rowOffsets, cells.rowCount, kernelScale);
   const filterPlane = (plane: Float32Array) =>
-    filterRows(filterRows(plane, cells.columnCount, columnFilter), cells.rowCount, rowFilter);
+    isUniform(plane)
+      ? new Float32Array(columnOffsets.length * rowOffsets.length).fill(plane[0])
+      : filterRows(filterRows(plane, cells.columnCount, columnFilter), cells.rowCount, rowFilter);
 
   const mask = createValidityMask(cells.planes[0]);
   const validity = filterPlane(mask);

@@ -5,8 +5,11 @@ import type { Pixels } from "./coloring";
 const EQUATOR_LENGTH_M = 360 * KM_PER_DEGREE_OF_LATITUDE * 1000;
 const TERRARIUM_OFFSET_M = 32768;
 
-const SHADOW = { color: [4, 18, 48], maxAlpha: 255 };
-const HIGHLIGHT = { color: [255, 255, 255], maxAlpha: 130 };
+// Packed as 0xRRGGBB.
+const SHADOW_COLOR = 0x041230;
+const HIGHLIGHT_COLOR = 0xffffff;
+const MAX_SHADOW_ALPHA = 255;
+const MAX_HIGHLIGHT_ALPHA = 130;
 
 // Slopes average out over wider pixels, so the exaggeration grows with the pixel size.
 const UNEXAGGERATED_PIXEL_SIZE_M = 2;
@@ -15,35 +18,40 @@ const EXAGGERATION_EXPONENT = 0.34;
 /** Darkens steep seabed in any direction, so a wall that faces across the light still shows. */
 const STEEPNESS_WEIGHT = 0.3;
 
-/** Shades the seabed as lit from the north-west. Level seabed and unknown depths are transparent. */
+/** `slope` is positive away from the light. NaN gives the alpha 0. */
+function packShadePixel(slope: number): number {
+  const sine = slope / Math.sqrt(1 + slope * slope);
+  return sine > 0
+    ? (SHADOW_COLOR << 8) | (MAX_SHADOW_ALPHA * sine)
+    : (HIGHLIGHT_COLOR << 8) | (MAX_HIGHLIGHT_ALPHA * -sine);
+}
+
+/**
+ * Shades the seabed as lit from the north-west. Level seabed and unknown depths are transparent.
+ * The outermost samples only provide slopes, so the image is two pixels smaller than `grid`.
+ */
 export function shadeSeabed(depthsM: Float32Array, grid: SampleGrid): Pixels {
   const { columnCount, rowCount } = grid;
-  const pixels = new Uint8ClampedArray(depthsM.length * 4);
-  for (let row = 0; row < rowCount; row += 1) {
+  const pixels = new Uint8ClampedArray((columnCount - 2) * (rowCount - 2) * 4);
+  const view = new DataView(pixels.buffer);
+  let byteOffset = 0;
+  for (let row = 1; row < rowCount - 1; row += 1) {
     const [, lat] = getSampleCoordinates(grid, 0, row);
     const pixelSizeM = grid.spacing * EQUATOR_LENGTH_M * Math.cos(convertDegreesToRadians(lat));
     const exaggeration = (pixelSizeM / UNEXAGGERATED_PIXEL_SIZE_M) ** EXAGGERATION_EXPONENT;
-    const north = Math.max(row - 1, 0);
-    const south = Math.min(row + 1, rowCount - 1);
+    const slopePerDropM = exaggeration / (2 * pixelSizeM);
 
-    for (let column = 0; column < columnCount; column += 1) {
-      const west = Math.max(column - 1, 0);
-      const east = Math.min(column + 1, columnCount - 1);
-      const eastwardDropM =
-        (depthsM[row * columnCount + east] - depthsM[row * columnCount + west]) / (east - west);
-      const southwardDropM =
-        (depthsM[south * columnCount + column] - depthsM[north * columnCount + column]) /
-        (south - north);
+    for (let column = 1; column < columnCount - 1; column += 1) {
+      const index = row * columnCount + column;
+      const eastwardDropM = depthsM[index + 1] - depthsM[index - 1];
+      const southwardDropM = depthsM[index + columnCount] - depthsM[index - columnCount];
       const dropFromLightM = (eastwardDropM + southwardDropM) * Math.SQRT1_2;
-      const steepestDropM = Math.sqrt(eastwardDropM ** 2 + southwardDropM ** 2);
-      const slope =
-        ((dropFromLightM + STEEPNESS_WEIGHT * steepestDropM) * exaggeration) / pixelSizeM;
-      if (Number.isNaN(slope)) continue;
-
-      const { color, maxAlpha } = slope > 0 ? SHADOW : HIGHLIGHT;
-      const offset = 4 * (row * columnCount + column);
-      for (let channel = 0; channel < 3; channel += 1) pixels[offset + channel] = color[channel];
-      pixels[offset + 3] = (maxAlpha * Math.abs(slope)) / Math.sqrt(1 + slope * slope);
+      const steepestDropM = Math.sqrt(
+        eastwardDropM * eastwardDropM + southwardDropM * southwardDropM,
+      );
+      const slope = (dropFromLightM + STEEPNESS_WEIGHT * steepestDropM) * slopePerDropM;
+      view.setInt32(byteOffset, packShadePixel(slope));
+      byteOffset += 4;
     }
   }
   return pixels;

@@ -40,13 +40,20 @@ function decodeBand(layerId: ValueLayerId, band: BandPlanes): Float32Array {
   return plane;
 }
 
+function decodeAges(flags: Uint8Array): Float32Array {
+  const plane = new Float32Array(TILE_CELL_COUNT);
+  for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex += 1)
+    plane[cellIndex] = getAgeDays(flags[cellIndex]);
+  return plane;
+}
+
 /**
  * Returns a plane per band in the layer's display unit, then a plane of ages in days. `bathy` has
  * no ages, and its land has depth 0.
  */
 function convertTileToCells(layerId: ValueLayerId, tile: ValueTile): CellGrid {
   const planes = tile.bands.map((band) => decodeBand(layerId, band));
-  if (layerId !== "bathy") planes.push(new Float32Array(tile.flags.map(getAgeDays)));
+  if (layerId !== "bathy") planes.push(decodeAges(tile.flags));
   return { columnCount: TILE_SIZE, rowCount: TILE_SIZE, planes };
 }
 

@@ -6,7 +6,7 @@ import { transfer } from "comlink";
 import type { AvailableTile, FieldRequest, ValueTileKey } from "../tiles/tileTypes";
 import { colorSamples, type ColorInput, type Pixels } from "./coloring";
 import { buildContourFeatures } from "./contourFeatures";
-import { buildArrowFeatures, buildStreamlineFeatures } from "./currentFeatures";
+import { buildArrowFeatures, buildParticleMesh } from "./currentSymbols";
 import { sampleFeatheredField, sampleField } from "./fieldSampling";
 import { createLandTest } from "./landTest";
 import { encodeTerrain, shadeSeabed } from "./seabed";
@@ -23,15 +23,15 @@ function sampleValues(request: FieldRequest): Float32Array {
   return sampleField(request).planes[0];
 }
 
-function sampleColorInput(request: FieldRequest): ColorInput {
+function sampleColorInput(request: FieldRequest, isEnlarged: boolean): ColorInput {
   const { layerId } = request.tiles[0].key;
   const { planes, validity } =
-    layerId === "bathy" ? sampleField(request) : sampleFeatheredField(request);
+    isEnlarged && layerId !== "bathy" ? sampleFeatheredField(request) : sampleField(request);
   if (layerId !== "currents") return { values: planes[0], ageDays: planes[1], validity };
 
   const [eastwardMs, northwardMs, ageDays] = planes;
   const speedsMs = eastwardMs.map((value, index) =>
-    Math.sqrt(value ** 2 + northwardMs[index] ** 2),
+    Math.sqrt(value * value + northwardMs[index] * northwardMs[index]),
   );
   return { values: speedsMs, ageDays, validity };
 }
@@ -40,8 +40,8 @@ export const tileJobs = {
   /** Decodes the tile into the worker's cache, and throws if it is corrupt. */
   decodeTile: (tile: AvailableTile<ValueTileKey>) => void getTileCells(tile),
 
-  renderColors: (request: FieldRequest, ramp: ColorRamp) =>
-    transferPixels(colorSamples(sampleColorInput(request), ramp)),
+  renderColors: (request: FieldRequest, ramp: ColorRamp, isEnlarged: boolean) =>
+    transferPixels(colorSamples(sampleColorInput(request, isEnlarged), ramp)),
 
   renderHillshade: (request: FieldRequest) =>
     transferPixels(shadeSeabed(sampleValues(request), request.grid)),
@@ -61,8 +61,7 @@ export const tileJobs = {
     return buildContourFeatures(field, request.grid, levels, createLandTest(basemapTiles));
   },
 
-  buildStreamlines: (request: FieldRequest) =>
-    buildStreamlineFeatures(sampleField(request), request.grid),
+  buildParticles: (request: FieldRequest) => buildParticleMesh(sampleField(request), request.grid),
 
   buildArrows: (request: FieldRequest) => buildArrowFeatures(sampleField(request), request.grid),
 

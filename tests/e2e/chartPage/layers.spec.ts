@@ -127,8 +127,7 @@ test("draws true colour from the matching half of a substituted parent", async (
 test("moves the particles of a current", async ({ page, host }) => {
   host.provideTile = (key) => createFieldResponse(key, () => [0.5, 0]);
   await host.showScene({ camera: OPEN_OCEAN, layers: { overlay: CURRENTS } });
-  await expect.poll(() => listDrawnFeatures(page, "current-particles-0")).not.toEqual([]);
-  await page.waitForFunction(() => window.chartMap.areTilesLoaded());
+  await host.waitUntilDrawn();
 
   const firstFrame = await page.screenshot();
 

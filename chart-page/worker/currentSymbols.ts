@@ -1,13 +1,14 @@
 import { getFlowDirectionDeg } from "@core/pointSampler";
 import { range } from "es-toolkit";
 import type { Feature } from "geojson";
-import { createLineFeature, createPointFeature } from "../geojson";
+import { createPointFeature } from "../geojson";
+import type { ParticleMesh } from "../particles/particleMesh";
 import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
 import type { GridPoint } from "./contours";
 import { interpolateVelocity, traceStreamline } from "./flowField";
 import type { CellGrid } from "./resampling";
 
-const STREAMLINE_SPACING_SAMPLES = 3;
+const STREAMLINE_SPACING_SAMPLES = 2;
 const ARROW_SPACING_SAMPLES = 5;
 const MIN_STREAMLINE_VERTEX_COUNT = 4;
 
@@ -29,20 +30,36 @@ function hashPoint({ firstX, firstY, spacing }: SampleGrid, [column, row]: GridP
   );
 }
 
-/** Returns the particles' paths. `phase`, from 0 to 1, staggers their start times. */
-export function buildStreamlineFeatures(cells: CellGrid, grid: SampleGrid): Feature[] {
-  return listLatticePoints(grid, STREAMLINE_SPACING_SAMPLES).flatMap(([column, row]) => {
+/** `phase`, from 0 to 1, staggers the particles' start times. */
+function buildStripVertices(points: GridPoint[], phase: number): number[] {
+  const lastIndex = points.length - 1;
+  const vertices = points.flatMap((point, index) => {
+    const [previousColumn, previousRow] = points[Math.max(index - 1, 0)];
+    const [nextColumn, nextRow] = points[Math.min(index + 1, lastIndex)];
+    const angle = Math.atan2(nextRow - previousRow, nextColumn - previousColumn);
+    return [-1, 1].map((side) => [
+      ...point,
+      -Math.sin(angle),
+      Math.cos(angle),
+      side,
+      index / lastIndex,
+      phase,
+    ]);
+  });
+  // A repeated vertex at each end joins the strip to its neighbours by triangles without area.
+  return [vertices[0], ...vertices, vertices[vertices.length - 1]].flat();
+}
+
+export function buildParticleMesh(cells: CellGrid, grid: SampleGrid): ParticleMesh {
+  const vertices = listLatticePoints(grid, STREAMLINE_SPACING_SAMPLES).flatMap(([column, row]) => {
     const [columnJitter, rowJitter, phase] = hashPoint(grid, [column, row]);
     const points = traceStreamline(cells, [
       column + columnJitter * STREAMLINE_SPACING_SAMPLES,
       row + rowJitter * STREAMLINE_SPACING_SAMPLES,
     ]);
-    if (points.length < MIN_STREAMLINE_VERTEX_COUNT) return [];
-    return createLineFeature(
-      points.map((point) => getSampleCoordinates(grid, ...point)),
-      { phase },
-    );
+    return points.length < MIN_STREAMLINE_VERTEX_COUNT ? [] : buildStripVertices(points, phase);
   });
+  return { grid, vertices: new Float32Array(vertices) };
 }
 
 export function buildArrowFeatures(cells: CellGrid, grid: SampleGrid): Feature[] {
