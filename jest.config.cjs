@@ -27,6 +27,10 @@ const moduleNameMapper = Object.fromEntries(
   ]),
 );
 
+// Metro loads this component's source. Its prebuilt CommonJS, which Jest picks, has no worklets.
+moduleNameMapper["^react-native-gesture-handler/ReanimatedSwipeable$"] =
+  "react-native-gesture-handler/src/components/ReanimatedSwipeable";
+
 function createProject(platform, testExtensions) {
   const babelTransform = require(`jest-expo/${platform}/jest-preset`).transform["\\.[jt]sx?$"];
   return {
