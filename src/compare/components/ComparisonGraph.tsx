@@ -12,7 +12,7 @@ import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import type { ComparedSite } from "../hooks/useComparedSites";
 
-const GRAPH_HEIGHTS = { trend: 232, seasons: 168 };
+const GRAPH_HEIGHTS = { trend: 248, seasons: 168 };
 
 export type Period = keyof typeof GRAPH_HEIGHTS;
 

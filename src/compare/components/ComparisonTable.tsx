@@ -11,8 +11,8 @@ import type { ComparedSite } from "../hooks/useComparedSites";
 const MARKER_BOX_SIZE = 20;
 
 /** Widths at a font scale of 1. The figures wrap below a name that has less room. */
-const CELL_WIDTH = 46;
-const MIN_NAME_WIDTH = 112;
+const CELL_WIDTH = 52;
+const MIN_NAME_WIDTH = 100;
 
 const MAX_CELL_FONT_SCALE = 1.8;
 
@@ -50,9 +50,10 @@ export function ComparisonTable({ title, columnTitles, rows }: ComparisonTablePr
           <Svg width={MARKER_BOX_SIZE} height={MARKER_BOX_SIZE}>
             <GraphMarker x={MARKER_BOX_SIZE / 2} y={MARKER_BOX_SIZE / 2} size="large" {...marker} />
           </Svg>
-          <Text numberOfLines={3} style={styles.nameText}>
-            {site.name}
-          </Text>
+          <View style={styles.titles}>
+            <Text numberOfLines={3}>{site.name}</Text>
+            {remark !== undefined && <Text variant="secondary">{remark}</Text>}
+          </View>
         </View>
         <View style={styles.cells}>
           {cells.map((cell, index) => (
@@ -65,11 +66,6 @@ export function ComparisonTable({ title, columnTitles, rows }: ComparisonTablePr
             </Text>
           ))}
         </View>
-        {remark !== undefined && (
-          <Text variant="secondary" style={styles.remark}>
-            {remark}
-          </Text>
-        )}
       </View>
     );
   }
@@ -103,7 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   name: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  nameText: { flex: 1 },
+  titles: { flex: 1 },
   cells: { flexDirection: "row", marginLeft: "auto" },
-  remark: { width: "100%", paddingLeft: MARKER_BOX_SIZE + SPACING.xs },
 });

@@ -12,7 +12,7 @@ import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { SPACING, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { MAX_COMPARED_SITE_COUNT, MIN_COMPARED_SITE_COUNT } from "../comparison";
 import { useSiteChoice } from "../hooks/useSiteChoice";
@@ -21,6 +21,7 @@ const CHOICE_LIMITS = { minCount: MIN_COMPARED_SITE_COUNT, maxCount: MAX_COMPARE
 
 export function SiteChooser({ onChosen }: { onChosen?: () => void }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const sites = useSites();
   const sortedSites = useMemo(() => sortByName(sites), [sites]);
   const { chosenSites, chooseSites } = useSiteChoice();
@@ -39,7 +40,7 @@ export function SiteChooser({ onChosen }: { onChosen?: () => void }) {
         aria-checked={isChecked}
         disabled={isFull && !isChecked}
         onPress={() => setCheckedIds(xor(checkedIds, [site.id]))}
-        style={styles.row}
+        style={[styles.row, isChecked && { backgroundColor: colors.accentFill }]}
       >
         <Icon
           name={isChecked ? "checked" : "unchecked"}

@@ -46,7 +46,7 @@ export function TrendComparison({ comparedSites }: { comparedSites: ComparedSite
 
   const rows = lines.map(({ site, marker, history, visM, sstC }) => {
     const dayCount = countValues(visM);
-    const absenceRemark = t(history ? "sites.trend.emptyTitle" : "compare.notLoaded");
+    const absenceRemark = t(history ? "compare.noReadings" : "compare.notLoaded");
     const cells =
       dayIndex === null
         ? [

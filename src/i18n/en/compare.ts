@@ -29,7 +29,8 @@ export const compare = {
     monthLabel: "Month",
     year: "Year",
     noRecord: "No monthly record",
-    key: "Each month is the typical value of up to five years of satellite readings.",
+    key: "From up to five years of satellite data.",
   },
+  noReadings: "No readings",
   notLoaded: "Not loaded yet",
 } as const;

@@ -59,7 +59,7 @@ export const sites = {
   },
   unknown: { title: "Site not found", message: "It may have been deleted." },
   writeFailed:
-    "Photic couldn’t write to this phone’s storage. Check that it has room and try again.",
+    "Photic couldn’t write to this phone’s storage. Check that there is room and that the app is up to date.",
   form: {
     newTitle: "New site",
     editTitle: "Edit site",
@@ -156,6 +156,7 @@ export const sites = {
     failures: {
       tooLarge: "This file is over {{maxSizeMB}} MB. Export only the waypoints and try again.",
       readError: "This file couldn’t be opened. Check that it is on this phone and saved as UTF-8.",
+      empty: "This file is empty. Export it again.",
       notGpx: "This isn’t a GPX file. Export your waypoints as GPX and try again.",
       notUtf8: "This file is saved as UTF-16. Save it as UTF-8 and try again.",
       truncated: "This GPX file is damaged or cut short. Export it again.",

@@ -1,7 +1,7 @@
-// A plotter's export is mostly track points. Building a tree of them would block Hermes for
-// minutes, so only the text of each waypoint is cut out for the XML parser.
+// A plotter's export is mostly track points. Building a tree of them would block the interface,
+// so only the text of each waypoint is cut out for the XML parser.
 
-export type ScanFailure = "notGpx" | "notUtf8" | "truncated";
+export type ScanFailure = "empty" | "notGpx" | "notUtf8" | "truncated";
 
 const TAG_PREFIX = String.raw`(?:[\w.-]+:)?`;
 
@@ -15,6 +15,8 @@ const TOKEN_PATTERN = new RegExp(
 export function findWaypointElements(
   xml: string,
 ): { elements: string[] } | { failure: ScanFailure } {
+  if (!/\S/.test(xml)) return { failure: "empty" };
+
   const elements: string[] = [];
   let elementStartIndex: number | null = null;
   let hasRoot = false;

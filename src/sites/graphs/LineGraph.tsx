@@ -1,16 +1,23 @@
 import { View } from "react-native";
-import Svg, { G, Line } from "react-native-svg";
+import Svg, { G, Line, Path } from "react-native-svg";
 import { formatNumber } from "@/i18n/quantities";
 import { TEXT_STYLES, useTheme } from "@/ui/theme";
 import type { Series } from "../conditions/siteConditions";
 import { AxisLabel } from "./AxisLabel";
-import { createValueAxis, listPoints, VALUE_AXIS_WIDTH, type Scale } from "./graphGeometry";
-import { GraphLine } from "./GraphLine";
+import {
+  createLinePaths,
+  createValueAxis,
+  listPoints,
+  VALUE_AXIS_WIDTH,
+  type Scale,
+} from "./graphGeometry";
 import { GraphMarker, type MarkerStyle } from "./GraphMarker";
 import { useGraphWidth } from "./useGraphWidth";
 
-const TICK_SPACING = 40;
+const TICK_SPACING = 56;
+const MIN_INTERVAL_COUNT = 2;
 const LINE_WIDTH = 2;
+const DOT_PATTERN = [0.1, 4.5];
 
 export interface GraphSeries extends MarkerStyle {
   /** In the user's units. */
@@ -30,17 +37,22 @@ export function LineGraph(props: LineGraphProps) {
   const { colors } = useTheme();
   const width = useGraphWidth();
   const axisValues = [startsAtZero ? 0 : null, ...series.flatMap(({ values }) => values)];
-  const { scale, ticks } = createValueAxis(axisValues, height, Math.round(height / TICK_SPACING));
+  const intervalCount = Math.max(Math.round(height / TICK_SPACING), MIN_INTERVAL_COUNT);
+  const { scale, ticks } = createValueAxis(axisValues, height, intervalCount);
   const cursorX = selectedIndex === null ? null : indexScale(selectedIndex);
 
   function renderSeries({ values, ...markerStyle }: GraphSeries) {
     const points = listPoints(values, indexScale, scale);
     if (points.length === 0) return null;
 
+    const { solidPath, gapPath } = createLinePaths(points);
     const emphasizedIndex = selectedIndex ?? points[points.length - 1].index;
     return (
       <G key={markerStyle.color} testID="graph-line">
-        <GraphLine points={points} color={markerStyle.color} strokeWidth={LINE_WIDTH} />
+        <G fill="none" stroke={markerStyle.color} strokeWidth={LINE_WIDTH} strokeLinecap="round">
+          <Path d={solidPath} />
+          <Path d={gapPath} strokeDasharray={DOT_PATTERN} />
+        </G>
         {points.map(({ index, x, y }) => {
           const size = index === emphasizedIndex ? "large" : "small";
           return <GraphMarker key={index} x={x} y={y} size={size} {...markerStyle} />;

@@ -1,17 +1,19 @@
 import { scaleLinear } from "d3-scale";
 import { isNotNil } from "es-toolkit";
-import Svg, { Circle } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 import { useTheme } from "@/ui/theme";
 import type { Series } from "../conditions/siteConditions";
-import { listPoints } from "./graphGeometry";
-import { GraphLine } from "./GraphLine";
+import { createLinePaths, listPoints } from "./graphGeometry";
 
 const WIDTH = 60;
 const HEIGHT = 28;
 const DOT_RADIUS = 2.5;
 
 /** Keeps a steady site from looking as changeable as one that has cleared by 20 m. */
-const MIN_SPAN_M = 10;
+const MIN_SPAN_M = 8;
+
+/** Dots are illegible at this size, so cloudy days are drawn faint. */
+const GAP_OPACITY = 0.35;
 
 export function Sparkline({ visM }: { visM: Series }) {
   const { colors } = useTheme();
@@ -26,10 +28,14 @@ export function Sparkline({ visM }: { visM: Series }) {
     scaleLinear([0, visM.length - 1], [DOT_RADIUS, WIDTH - DOT_RADIUS]),
     scaleLinear([lowestM - paddingM, highestM + paddingM], [HEIGHT - DOT_RADIUS, DOT_RADIUS]),
   );
+  const { solidPath, gapPath } = createLinePaths(points);
   const lastPoint = points[points.length - 1];
   return (
     <Svg width={WIDTH} height={HEIGHT}>
-      <GraphLine points={points} color={colors.accent} strokeWidth={1.5} />
+      <G fill="none" stroke={colors.accent} strokeWidth={1.75} strokeLinecap="round">
+        <Path d={gapPath} strokeOpacity={GAP_OPACITY} />
+        <Path d={solidPath} />
+      </G>
       <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS} fill={colors.accent} />
     </Svg>
   );

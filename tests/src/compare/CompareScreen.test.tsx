@@ -40,7 +40,7 @@ it("lists each site's averages with the number of days behind them", async () =>
   expect(listTableRows()).toEqual([
     "Raja Ampat; Vis, m 15.0; °C 25.0; Days 2",
     "Red Sea; Vis, m 32.0; °C 25.0; Days 3",
-    "Cloudy Bay; No readings in 30 days; Vis, m No data; °C No data; Days 0",
+    "Cloudy Bay; No readings; Vis, m No data; °C No data; Days 0",
   ]);
 });
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { formatLatitude, formatPosition } from "@/i18n/coordinates";
 import { parseCoordinate } from "@/sites/form/coordinateParser";
 import { splitPosition } from "@/sites/form/positionSplitter";

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { countBy, pick, range, uniqBy } from "es-toolkit";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createGpxDocument } from "@/sites/gpx/gpxExport";
 import { importGpx } from "@/sites/gpx/gpxImport";
 import { getNameKey, siteSchema } from "@/sites/siteSchema";
@@ -99,7 +99,7 @@ describe("import", () => {
   });
 
   it.each([
-    ["an empty file", "", "notGpx"],
+    ["an empty file", "", "empty"],
     ["KML", "<kml><Placemark/></kml>", "notGpx"],
     ["a truncated file", PLOTTER_GPX.slice(0, -200), "truncated"],
     ["a waypoint without an end tag", `<gpx><wpt lat="1" lon="2"></gpx>`, "truncated"],

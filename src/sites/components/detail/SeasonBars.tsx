@@ -16,7 +16,7 @@ import { describeVisibility } from "@/sites/siteText";
 import { getVisibilityColors } from "@/sites/visibilityColors";
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 56;
+const MAX_BAR_HEIGHT = 52;
 
 export function SeasonBars({ monthlyVisM }: { monthlyVisM: Series }) {
   const { t } = useTranslation();

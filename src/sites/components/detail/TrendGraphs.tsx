@@ -1,10 +1,11 @@
 import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { formatShortDate } from "@/i18n/dates";
 import { formatTemperature, formatVisibility, joinQuantity } from "@/i18n/quantities";
 import { useUnits } from "@/settings/useUnits";
-import { useTheme } from "@/ui/theme";
+import { SPACING, useTheme } from "@/ui/theme";
 import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
 import {
   findLastReading,
@@ -32,8 +33,8 @@ import {
 } from "@/sites/siteText";
 import { Figure, FigureRow } from "./Figure";
 
-const VISIBILITY_GRAPH_HEIGHT = 128;
-const TEMPERATURE_GRAPH_HEIGHT = 72;
+const VISIBILITY_GRAPH_HEIGHT = 108;
+const TEMPERATURE_GRAPH_HEIGHT = 64;
 
 interface TrendGraphsProps extends SiteConditions {
   history: History;
@@ -96,7 +97,7 @@ export function TrendGraphs({ history, canShowTemperature, ...latest }: TrendGra
           selectedIndex={selectedIndex}
         />
         {canShowTemperature && countValues(history.sstC) > 0 && (
-          <>
+          <View style={{ marginTop: SPACING.sm }}>
             <FigureRow>
               <Figure
                 label={t("sites.trend.temperature")}
@@ -114,7 +115,7 @@ export function TrendGraphs({ history, canShowTemperature, ...latest }: TrendGra
               height={TEMPERATURE_GRAPH_HEIGHT}
               selectedIndex={selectedIndex}
             />
-          </>
+          </View>
         )}
         <DayAxis lastDate={history.lastDate} />
       </GraphTouchArea>
