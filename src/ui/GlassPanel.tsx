@@ -5,7 +5,7 @@ import { FLOATING_SHADOW, RADII, useTheme } from "./theme";
 
 /** A surface that floats over the chart: glass from iOS 26, a blur on older iOS, solid elsewhere. */
 export function GlassPanel({ style, children, ...props }: ViewProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
 
   if (isLiquidGlassAvailable()) {
     return (
@@ -17,8 +17,10 @@ export function GlassPanel({ style, children, ...props }: ViewProps) {
 
   const isBlurred = Platform.OS === "ios";
   const backgroundColor = isBlurred ? colors.glassTint : colors.surface;
+  // A shadow alone does not separate a dark panel from dark land.
+  const boxShadow = isDark ? `0 0 0 1px ${colors.divider}, ${FLOATING_SHADOW}` : FLOATING_SHADOW;
   return (
-    <View style={[styles.panel, styles.shadow, { backgroundColor }, style]} {...props}>
+    <View style={[styles.panel, { backgroundColor, boxShadow }, style]} {...props}>
       {isBlurred && (
         <BlurView tint="systemThinMaterial" style={[StyleSheet.absoluteFill, styles.blur]} />
       )}
@@ -29,6 +31,5 @@ export function GlassPanel({ style, children, ...props }: ViewProps) {
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADII.panel },
-  shadow: { boxShadow: FLOATING_SHADOW },
   blur: { borderRadius: RADII.panel, overflow: "hidden" },
 });
