@@ -13,25 +13,13 @@ import {
   getGlobalAxes,
   hasValidValue,
   sliceAxis,
+  type GridAxes,
   type SourceGrid,
 } from "@server/sources/sourceGrid";
 import { dilateValues, DILATION_RADIUS } from "./dilation";
 import { isLandCell, type LandMask } from "./landMask";
-import { mergeGrid } from "./mergeGrid";
-
-interface LayerRules {
-  isDilated: boolean;
-  /** The source covers land too, with values of zero or less where it is above sea level. */
-  isLandRemoved: boolean;
-}
-
-const LAYER_RULES: Record<ValueLayerId, LayerRules> = {
-  vis: { isDilated: true, isLandRemoved: false },
-  sst: { isDilated: true, isLandRemoved: false },
-  chl: { isDilated: true, isLandRemoved: false },
-  currents: { isDilated: false, isLandRemoved: false },
-  bathy: { isDilated: false, isLandRemoved: true },
-};
+import { LAYER_RULES } from "./layerRules";
+import { mergeGrids } from "./mergeGrids";
 
 const DILATED_FLAGS = packCellFlags(0, true);
 
@@ -42,13 +30,12 @@ export interface BaseTileInput {
   landMask: LandMask;
 }
 
-function createTileGrid({ z, x, y }: TileCoordinates, margin: number, bandCount: number) {
+function getTileAxes({ z, x, y }: TileCoordinates, margin: number): GridAxes {
   const { latitude, longitude } = getGlobalAxes(z);
   const size = TILE_SIZE + 2 * margin;
   return {
     latitude: sliceAxis(latitude, y * TILE_SIZE - margin, size),
     longitude: sliceAxis(longitude, x * TILE_SIZE - margin, size),
-    bands: Array.from({ length: bandCount }, () => new Float32Array(size * size).fill(NaN)),
   };
 }
 
@@ -90,8 +77,7 @@ export function buildBaseTile(input: BaseTileInput, coordinates: TileCoordinates
     isLandCell(input.landMask, z, x * TILE_SIZE + column, y * TILE_SIZE + row);
 
   const margin = isDilated ? DILATION_RADIUS : 0;
-  const tileGrid = createTileGrid(coordinates, margin, encoding.bandCount);
-  for (const grid of input.grids) mergeGrid(tileGrid, grid);
+  const tileGrid = mergeGrids(input.grids, getTileAxes(coordinates, margin));
 
   const tile = createValueTile(encoding.bandCount);
   tileGrid.bands.forEach((values, bandIndex) => {

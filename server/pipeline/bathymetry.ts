@@ -50,7 +50,7 @@ async function storeAncestors(context: PipelineContext, section: TileCoordinates
     }
     if (children.includes(undefined)) return;
 
-    const tile = await tileBuilder.buildParent(ancestor, compact(children));
+    const tile = await tileBuilder.buildParent("bathy", ancestor, compact(children));
     await insertTiles(database, BATHYMETRY_TILES, [tile]);
   }
 }

@@ -1,4 +1,3 @@
-import { NO_DATA_CODE } from "@core/valueEncoding";
 import { TILE_SIZE } from "@core/valueGrid";
 import {
   createValueTile,
@@ -20,12 +19,28 @@ const QUADRANT_OFFSETS = [
   QUADRANT_SIZE * TILE_SIZE + QUADRANT_SIZE,
 ];
 
-/** The four cells that one cell of the parent covers, relative to the first. */
-const CHILD_CELL_OFFSETS = [0, 1, TILE_SIZE, TILE_SIZE + 1];
-
 /** V8 compiles Math.round to a branch, which is mispredicted on real data. */
 function getRoundedMean(sum: number, count: number): number {
   return Math.floor(sum / count + 0.5);
+}
+
+/** Combines the flags of the 2 × 2 cells from `firstIndex`. An empty cell's flags are 0. */
+function combineFlags(flags: Uint8Array, firstIndex: number, validCount: number): number {
+  const northWest = flags[firstIndex];
+  const northEast = flags[firstIndex + 1];
+  const southWest = flags[firstIndex + TILE_SIZE];
+  const southEast = flags[firstIndex + TILE_SIZE + 1];
+  if (northWest === northEast && northWest === southWest && northWest === southEast) {
+    return northWest;
+  }
+
+  let ageDaysSum = 0;
+  let dilatedCount = 0;
+  for (const cellFlags of [northWest, northEast, southWest, southEast]) {
+    ageDaysSum += getAgeDays(cellFlags);
+    if (isDilatedCell(cellFlags)) dilatedCount += 1;
+  }
+  return packCellFlags(getRoundedMean(ageDaysSum, validCount), dilatedCount === validCount);
 }
 
 function downsampleBand(
@@ -39,29 +54,22 @@ function downsampleBand(
 
   for (let row = 0; row < QUADRANT_SIZE; row++) {
     for (let column = 0; column < QUADRANT_SIZE; column++) {
-      const firstChildIndex = 2 * (row * TILE_SIZE + column);
-      let validCount = 0;
-      let codeSum = 0;
-      let ageDaysSum = 0;
-      let isDilated = true;
+      const firstIndex = 2 * (row * TILE_SIZE + column);
+      const northWest = readCellCode(childBand, firstIndex);
+      const northEast = readCellCode(childBand, firstIndex + 1);
+      const southWest = readCellCode(childBand, firstIndex + TILE_SIZE);
+      const southEast = readCellCode(childBand, firstIndex + TILE_SIZE + 1);
 
-      for (let offsetIndex = 0; offsetIndex < CHILD_CELL_OFFSETS.length; offsetIndex++) {
-        const childIndex = firstChildIndex + CHILD_CELL_OFFSETS[offsetIndex];
-        const code = readCellCode(childBand, childIndex);
-        if (code === NO_DATA_CODE) continue;
-
-        const cellFlags = child.flags[childIndex];
-        validCount += 1;
-        codeSum += code;
-        ageDaysSum += getAgeDays(cellFlags);
-        isDilated &&= isDilatedCell(cellFlags);
-      }
-      if (validCount === 0) continue;
+      // The code for no data is 0, so an empty cell adds nothing to the sum or to the count.
+      const codeSum = northWest + northEast + southWest + southEast;
+      if (codeSum === 0) continue;
+      const validCount =
+        Math.sign(northWest) + Math.sign(northEast) + Math.sign(southWest) + Math.sign(southEast);
 
       // A code is linear in its value, so the mean of the codes encodes the mean of the values.
       const parentIndex = quadrantOffset + row * TILE_SIZE + column;
       writeCellCode(parentBand, parentIndex, getRoundedMean(codeSum, validCount));
-      parent.flags[parentIndex] = packCellFlags(getRoundedMean(ageDaysSum, validCount), isDilated);
+      parent.flags[parentIndex] = combineFlags(child.flags, firstIndex, validCount);
     }
   }
 }

@@ -1,9 +1,10 @@
+import type { ValueLayerId } from "@core/layers";
 import { getAncestorTile, listChildTiles, type TileCoordinates } from "@core/tileCoordinates";
 import type { StoredTile } from "@server/database/schema";
 import { isEqual } from "es-toolkit";
 import { Piscina } from "piscina";
 import { readLandMask } from "./landMask";
-import type { PreviousDay, PyramidTask } from "./tileTasks";
+import type { ParentTask, PreviousDay, PyramidTask } from "./tileTasks";
 
 /** A task builds this many zooms above `maxZoom` as well: 16 tiles, 4 parents and their parent. */
 const TASK_ZOOM_SPAN = 2;
@@ -21,7 +22,11 @@ export interface TileBuilder {
   buildPyramid(input: PyramidInput, root: TileCoordinates): Promise<StoredTile[]>;
   buildGlobalPyramid(input: PyramidInput): Promise<StoredTile[]>;
   /** `children` is in the order of `listChildTiles`. */
-  buildParent(parent: TileCoordinates, children: StoredTile[]): Promise<StoredTile>;
+  buildParent(
+    layerId: ValueLayerId,
+    parent: TileCoordinates,
+    children: StoredTile[],
+  ): Promise<StoredTile>;
   close(): Promise<void>;
 }
 
@@ -42,9 +47,13 @@ export function createTileBuilder(threadCount: number): TileBuilder {
     maxThreads: threadCount,
   });
 
-  async function buildParent(parent: TileCoordinates, children: StoredTile[]) {
-    const childBodies = children.map(({ body }) => body);
-    return { ...parent, body: await pool.run(childBodies, { name: "buildParentBody" }) };
+  async function buildParent(
+    layerId: ValueLayerId,
+    parent: TileCoordinates,
+    children: StoredTile[],
+  ) {
+    const task: ParentTask = { layerId, childBodies: children.map(({ body }) => body) };
+    return { ...parent, body: await pool.run(task, { name: "buildParentBody" }) };
   }
 
   async function buildPyramid(input: PyramidInput, root: TileCoordinates): Promise<StoredTile[]> {
@@ -57,7 +66,7 @@ export function createTileBuilder(threadCount: number): TileBuilder {
       listChildTiles(root).map((child) => buildPyramid(input, child)),
     );
     const children = childPyramids.map((tiles) => tiles[tiles.length - 1]);
-    return [...childPyramids.flat(), await buildParent(root, children)];
+    return [...childPyramids.flat(), await buildParent(input.layerId, root, children)];
   }
 
   async function buildGlobalPyramid(input: PyramidInput): Promise<StoredTile[]> {

@@ -1,5 +1,6 @@
 // The tasks that run in the worker threads.
 import { gunzipSync } from "node:zlib";
+import type { ValueLayerId } from "@core/layers";
 import { listChildTiles, type TileCoordinates } from "@core/tileCoordinates";
 import { TILE_CELL_COUNT } from "@core/valueGrid";
 import { parseValueTile, type ValueTile } from "@core/valueTile";
@@ -7,10 +8,9 @@ import type { StoredTile } from "@server/database/schema";
 import { compressSeekable } from "@server/seekableGzip";
 import { buildBaseTile, type BaseTileInput } from "./baseTile";
 import { carryForward } from "./carryForward";
+import { LAYER_RULES } from "./layerRules";
 import { buildParentTile } from "./parentTile";
 
-/** Level 6 makes tiles about a tenth smaller in three times the CPU time. */
-const GZIP_LEVEL = 3;
 const ZERO_PLANE = Buffer.alloc(TILE_CELL_COUNT);
 
 type TileBody = StoredTile["body"];
@@ -27,8 +27,14 @@ export interface PyramidTask extends BaseTileInput {
   previousDay?: PreviousDay;
 }
 
-function compressTile(tile: ValueTile | null): TileBody {
-  return tile && compressSeekable(tile.payload, { level: GZIP_LEVEL });
+export interface ParentTask {
+  layerId: ValueLayerId;
+  /** In the order of `listChildTiles`. */
+  childBodies: TileBody[];
+}
+
+function compressTile(layerId: ValueLayerId, tile: ValueTile | null): TileBody {
+  return tile && compressSeekable(tile.payload, LAYER_RULES[layerId].compression);
 }
 
 function decompressTile(body: TileBody): ValueTile | null {
@@ -59,7 +65,7 @@ export function buildPyramid(task: PyramidTask): StoredTile[] {
       coordinates.z === task.maxZoom
         ? buildFilledBaseTile(task, coordinates)
         : buildParentTile(listChildTiles(coordinates).map(buildTile));
-    storedTiles.push({ ...coordinates, body: compressTile(tile) });
+    storedTiles.push({ ...coordinates, body: compressTile(task.layerId, tile) });
     return tile;
   }
 
@@ -67,7 +73,6 @@ export function buildPyramid(task: PyramidTask): StoredTile[] {
   return storedTiles;
 }
 
-/** `childBodies` is in the order of `listChildTiles`. */
-export function buildParentBody(childBodies: TileBody[]): TileBody {
-  return compressTile(buildParentTile(childBodies.map(decompressTile)));
+export function buildParentBody({ layerId, childBodies }: ParentTask): TileBody {
+  return compressTile(layerId, buildParentTile(childBodies.map(decompressTile)));
 }

@@ -1,4 +1,4 @@
-import type { SourceGrid } from "@server/sources/sourceGrid";
+import type { GridAxes, SourceGrid } from "@server/sources/sourceGrid";
 import { mapLatitudeAxis, mapLongitudeAxis, OUTSIDE_SOURCE, type AxisMapping } from "./axisMapping";
 
 function getRow(band: Float32Array, rowIndex: number, columnCount: number): Float32Array {
@@ -58,13 +58,13 @@ function interpolateRow(
   }
 }
 
-/**
- * Fills the empty cells of `target` from `source`: by copying when their samples coincide, and
- * otherwise by bilinear interpolation over the valid samples.
- */
-export function mergeGrid(target: SourceGrid, source: SourceGrid): void {
+function mergeGrid(target: SourceGrid, source: SourceGrid, isTargetEmpty: boolean): void {
   const rows = mapLatitudeAxis(target.latitude, source.latitude);
   const columns = mapLongitudeAxis(target.longitude, source.longitude);
+  const [firstColumn] = columns.lowerIndices;
+  const isContiguous = columns.lowerIndices.every(
+    (column, offset) => column !== OUTSIDE_SOURCE && column === firstColumn + offset,
+  );
 
   target.bands.forEach((targetBand, bandIndex) => {
     const getSourceRow = (rowIndex: number) =>
@@ -75,12 +75,27 @@ export function mergeGrid(target: SourceGrid, source: SourceGrid): void {
 
       const targetRow = getRow(targetBand, row, target.longitude.sampleCount);
       const lowerRow = getSourceRow(rows.lowerIndices[row]);
-      if (rows.isAligned && columns.isAligned) {
-        copyRow(targetRow, lowerRow, columns);
-      } else {
+      if (!rows.isAligned || !columns.isAligned) {
         const upperRow = getSourceRow(rows.upperIndices[row]);
         interpolateRow(targetRow, lowerRow, upperRow, rows.upperWeights[row], columns);
+      } else if (isTargetEmpty && isContiguous) {
+        targetRow.set(lowerRow.subarray(firstColumn, firstColumn + targetRow.length));
+      } else {
+        copyRow(targetRow, lowerRow, columns);
       }
     }
   });
+}
+
+/**
+ * Returns a grid on `axes` in which each cell has the first valid value of `sources`. A source is
+ * copied when its samples coincide with the cells, and otherwise interpolated bilinearly over its
+ * valid samples.
+ */
+export function mergeGrids(sources: SourceGrid[], axes: GridAxes): SourceGrid {
+  const cellCount = axes.latitude.sampleCount * axes.longitude.sampleCount;
+  const bands = sources[0].bands.map(() => new Float32Array(cellCount).fill(NaN));
+  const target = { ...axes, bands };
+  sources.forEach((source, sourceIndex) => mergeGrid(target, source, sourceIndex === 0));
+  return target;
 }

@@ -1,4 +1,4 @@
-import { mergeGrid } from "@server/pipeline/mergeGrid";
+import { mergeGrids } from "@server/pipeline/mergeGrids";
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
@@ -11,9 +11,8 @@ function createGrid(rows: number[][], { lat = [0, -1], lon = [0, 1] } = {}) {
   };
 }
 
-function getMergedValues(target, source): number[] {
-  mergeGrid(target, source);
-  return [...target.bands[0]];
+function getMergedValues(axes, ...sources): number[] {
+  return [...mergeGrids(sources, axes).bands[0]];
 }
 
 function sampleGrid(source, lat: number, lon: number): number {
@@ -23,10 +22,11 @@ function sampleGrid(source, lat: number, lon: number): number {
 it.each([
   ["copied", 0],
   ["interpolated", 0.25],
-])("fills only the empty cells from a source that is %s", (_, firstLon) => {
-  const source = createGrid([[7, 7]], { lon: [firstLon, 1] });
+])("fills only the empty cells from a second source that is %s", (_, firstLon) => {
+  const firstSource = createGrid([[1, NaN]]);
+  const secondSource = createGrid([[7, 7]], { lon: [firstLon, 1] });
 
-  expect(getMergedValues(createGrid([[1, NaN]]), source)).toEqual([1, 7]);
+  expect(getMergedValues(firstSource, firstSource, secondSource)).toEqual([1, 7]);
 });
 
 it("copies cells, gaps included, when the axes agree within 0.01 cell", () => {
