@@ -24,9 +24,8 @@ export const test = baseTest.extend({
 
   /** Writes screenshots/PROJECT/NAME.png. */
   saveScreenshot: async ({ page }, provideFixture, testInfo) => {
-    await provideFixture(async (name) => {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
-      await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });
-    });
+    await provideFixture((name) =>
+      page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` }),
+    );
   },
 });
