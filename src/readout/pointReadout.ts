@@ -1,7 +1,9 @@
 import type { CachedPoint } from "@/offline/tiles/cachedPoints";
+import { getMaxZoom } from "@/offline/tileSets";
 import type { DataStores } from "@/services/stores";
 import type { DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
+import { locateCell } from "@core/valueGrid";
 
 export interface PointReadout extends CachedPoint {
   /** The state of `GET /point`. It is not sent while the app is offline. */
@@ -22,31 +24,41 @@ export function createCachedReadout(cachedPoint: CachedPoint): PointReadout {
   return { ...cachedPoint, requestStatus: "notSent", hasBathymetryTile };
 }
 
-/** Reports the cached sample at once, and then the server's. */
-export async function loadPointReadout(
-  { cachedPoints, api, connectivity }: DataStores,
-  { position, pickedDate, signal, onReadout }: ReadoutRequest,
-): Promise<void> {
-  const cachedReadout = createCachedReadout(
-    await cachedPoints.readCachedPoint(position, { pickedDate }),
+async function checkBathymetryTile(
+  { catalog, valueTiles }: DataStores,
+  { position, signal }: ReadoutRequest,
+): Promise<boolean> {
+  const { tile } = locateCell(position, getMaxZoom(catalog, "bathy"));
+  const result = await valueTiles.readValueTile(
+    { ...tile, layerId: "bathy", date: null },
+    { signal },
   );
-  if (signal.aborted) return;
-  if (connectivity.state.isOffline) return onReadout(cachedReadout);
+  return result !== "unavailable";
+}
 
-  onReadout({ ...cachedReadout, requestStatus: "pending" });
+/** Reports the cached sample at once, and then the server's. */
+export async function loadPointReadout(stores: DataStores, request: ReadoutRequest): Promise<void> {
+  const { cachedPoints, api, connectivity } = stores;
+  const { position, pickedDate, signal, onReadout } = request;
+  let readout = createCachedReadout(await cachedPoints.readCachedPoint(position, { pickedDate }));
+
+  function updateReadout(changes: Partial<PointReadout>): void {
+    readout = { ...readout, ...changes };
+    if (!signal.aborted) onReadout(readout);
+  }
+
+  if (connectivity.state.isOffline) return updateReadout({ requestStatus: "notSent" });
+
+  updateReadout({ requestStatus: "pending" });
   const sample = await api.fetchPoint(position, pickedDate, signal).catch(() => null);
   if (signal.aborted) return;
-
-  if (sample) {
-    onReadout({
-      ...cachedReadout,
-      sample,
-      coarseLayerIds: [],
-      uncachedLayerIds: [],
-      requestStatus: "succeeded",
-    });
-  } else {
-    onReadout({ ...cachedReadout, requestStatus: "failed" });
+  if (!sample) {
     void connectivity.probeServer();
+    return updateReadout({ requestStatus: "failed" });
+  }
+
+  updateReadout({ sample, coarseLayerIds: [], uncachedLayerIds: [], requestStatus: "succeeded" });
+  if (sample.depthM === null && !readout.hasBathymetryTile) {
+    updateReadout({ hasBathymetryTile: await checkBathymetryTile(stores, request) });
   }
 }

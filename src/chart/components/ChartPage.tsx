@@ -5,7 +5,7 @@ import { useSnapshot } from "valtio";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { SPACING, useTheme } from "@/ui/theme";
 import { MAX_FLOATING_FONT_SCALE } from "../chartLayout";
 import { usePageState } from "../hooks/usePageState";
 
@@ -14,6 +14,7 @@ const LOAD_TIMEOUT_MS = 30_000;
 
 export function ChartPage() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { services, chartPage, chartBridge } = useStores();
   const { attachHost, handleFailure } = chartPage;
   const { status, hostKey, isForeground } = useSnapshot(chartPage.state);
@@ -37,7 +38,7 @@ export function ChartPage() {
       {status === "loading" && (
         <View style={[StyleSheet.absoluteFill, styles.center]}>
           <GlassPanel style={styles.loading}>
-            <ActivityIndicator />
+            <ActivityIndicator color={colors.accent} />
             <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
               {t("chart.loading")}
             </Text>

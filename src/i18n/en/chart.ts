@@ -12,9 +12,9 @@ export const chart = {
     locate: "Show my position",
     compass: "Turn north up",
   },
-  loading: "Loading the chart",
+  loading: "Loading chart",
   pageFailed: {
-    title: "The chart couldn’t be drawn",
+    title: "The chart didn’t load",
     message: "Your sites and downloads are safe. If it happens again, close some other apps.",
   },
   openSystemSettings: "Allow location",
@@ -29,12 +29,11 @@ export const chart = {
     timedOut: { title: "No position yet", message: "Check that location is on, under open sky." },
     nothingSaved: {
       title: "Connect once to get started",
-      message:
-        "Every area you view online stays on this phone.",
+      message: "Every area you view online stays on this phone.",
     },
     unpublished: {
       title: "The first day is on its way",
-      message: "This layer has no data yet. It will appear here as soon as it’s ready.",
+      message: "This layer will appear here as soon as it’s ready.",
     },
   },
 } as const;

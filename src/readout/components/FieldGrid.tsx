@@ -61,5 +61,5 @@ export function FieldGrid({ readout }: FieldGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   cell: { flexGrow: 1, flexBasis: "40%" },
-  card: { flexGrow: 1, paddingVertical: 10, paddingRight: SPACING.xs },
+  card: { flexGrow: 1, paddingVertical: 10, paddingRight: 0 },
 });

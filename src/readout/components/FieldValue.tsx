@@ -26,6 +26,7 @@ function FieldContent({
   fontSize = TEXT_STYLES.value.fontSize,
 }: FieldValueProps) {
   const textProps = isCompact ? COMPACT_TEXT_PROPS : {};
+  const isReduced = fontSize < TEXT_STYLES.value.fontSize;
   switch (field.status) {
     case "value":
       return (
@@ -41,7 +42,12 @@ function FieldContent({
       return (
         <>
           <Icon name="lock" size={16} color="accent" />
-          <Text variant="label" color="accent" style={styles.text} {...textProps}>
+          <Text
+            variant={isReduced ? "caption" : "label"}
+            color="accent"
+            style={styles.text}
+            {...textProps}
+          >
             {formatFieldValue(field)}
           </Text>
         </>

@@ -17,7 +17,7 @@ import { FieldGrid } from "./FieldGrid";
 import { ReadoutActions } from "./ReadoutActions";
 import { VisibilityCard } from "./VisibilityCard";
 
-/** A lower sheet scrolls, so its buttons move up to stay in view. */
+/** A lower sheet scrolls, so its buttons and fields swap to keep the buttons in view. */
 const FULL_READOUT_HEIGHT = 620;
 
 export function ReadoutSheet({
@@ -53,6 +53,7 @@ export function ReadoutSheet({
         age: formatDateAge(sample.date),
       })
     : t("readout.selectedSpot");
+  const fields = <FieldGrid readout={readout} />;
   const actions = <ReadoutActions position={position} readout={readout} />;
   return (
     <ChartSheet {...sheetProps}>
@@ -63,10 +64,9 @@ export function ReadoutSheet({
           onClose={onClose}
         />
         <VisibilityCard readout={readout} onRetry={retryRequest} />
-        {isShortScreen && actions}
-        <FieldGrid readout={readout} />
+        {isShortScreen ? actions : fields}
         {sample && <ClearestNearbyRow sample={sample} onSelect={selectNearbyPosition} />}
-        {!isShortScreen && actions}
+        {isShortScreen ? fields : actions}
       </View>
     </ChartSheet>
   );

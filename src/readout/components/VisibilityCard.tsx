@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { Icon } from "@/ui/Icon";
+import { IconHeading } from "@/ui/IconHeading";
 import type { IconName } from "@/ui/iconSymbols";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
-import { RADII, SPACING, useTheme } from "@/ui/theme";
+import { SPACING } from "@/ui/theme";
 import type { PointReadout } from "../pointReadout";
 import { VisibilityFigure } from "./VisibilityFigure";
 
@@ -35,16 +35,13 @@ function LoadingState() {
 
 function EmptyState({ name }: { name: keyof typeof EMPTY_STATE_ICONS }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <View style={styles.emptyState}>
-      <View style={[styles.iconCircle, { backgroundColor: colors.accentFill }]}>
-        <Icon name={EMPTY_STATE_ICONS[name]} size={28} color="accent" />
-      </View>
-      <View style={styles.emptyTexts}>
-        <Text variant="headline">{t(`readout.emptyStates.${name}.title`)}</Text>
-        <Text variant="secondary">{t(`readout.emptyStates.${name}.message`)}</Text>
-      </View>
+      <IconHeading
+        icon={EMPTY_STATE_ICONS[name]}
+        title={t(`readout.emptyStates.${name}.title`)}
+        subtitle={t(`readout.emptyStates.${name}.message`)}
+      />
     </View>
   );
 }
@@ -77,12 +74,5 @@ export function VisibilityCard(props: VisibilityCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: SPACING.md },
   loading: { gap: 10 },
-  emptyState: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
-  iconCircle: { padding: SPACING.md, borderRadius: RADII.pill },
-  emptyTexts: { flex: 1 },
+  emptyState: { paddingVertical: SPACING.sm },
 });

@@ -151,7 +151,7 @@ describe("recovery", () => {
 
     await failPage(chartPage, 3);
 
-    expect(screen.getByText("The chart couldn’t be drawn")).toBeOnTheScreen();
+    expect(screen.getByText("The chart didn’t load")).toBeOnTheScreen();
   });
 
   it("loads the page again on Try again", async () => {
@@ -170,7 +170,7 @@ describe("recovery", () => {
 
     for (let loadIndex = 0; loadIndex < 3; loadIndex += 1) await advanceTime(30_000);
 
-    expect(screen.getByText("The chart couldn’t be drawn")).toBeOnTheScreen();
+    expect(screen.getByText("The chart didn’t load")).toBeOnTheScreen();
   });
 });
 
