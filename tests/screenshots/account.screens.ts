@@ -18,11 +18,16 @@ const PAYWALL_SCENES = [
   { name: "unreachable", outcome: "unreachable", expectedText: "The store can’t be reached" },
 ];
 
+async function waitForHeroImage({ page }) {
+  await expect(page.locator('img[src*="paywall-hero"]').last()).toHaveJSProperty("complete", true);
+}
+
 for (const { name, outcome, button, expectedText } of PAYWALL_SCENES) {
   test(`paywall: ${name}`, async ({ app, saveScreenshot }) => {
     await app.open({ url: "/paywall", records: { fakeBilling: { outcome, subscription: null } } });
     if (button) await app.getButton(button).click();
     await expect(app.getText(expectedText)).toBeVisible();
+    await waitForHeroImage(app);
     await saveScreenshot(`paywall-${name}`);
   });
 }
@@ -51,6 +56,7 @@ test("settings: premium", async ({ app, saveScreenshot }) => {
 
   await app.getButton(/^Photic Premium/).click();
   await expect(app.getText("You’re subscribed")).toBeVisible();
+  await waitForHeroImage(app);
   await saveScreenshot("paywall-subscribed");
 });
 
@@ -59,7 +65,7 @@ test("settings: visibility guide", async ({ app, saveScreenshot }) => {
   await expect(app.getText("How visibility is estimated")).toBeVisible();
   await saveScreenshot("settings-visibility");
 
-  await app.getText("One figure for 4 km").scrollIntoViewIfNeeded();
+  await app.getText("Good to know").scrollIntoViewIfNeeded();
   await saveScreenshot("settings-visibility-middle");
 
   await app.getText(/^Not for navigation/).scrollIntoViewIfNeeded();
@@ -70,4 +76,13 @@ test("not found", async ({ app, saveScreenshot }) => {
   await app.open({ url: "/unknown" });
   await expect(app.getText("This link leads nowhere")).toBeVisible();
   await saveScreenshot("not-found");
+});
+
+test("dev panel", async ({ app, page, saveScreenshot }) => {
+  await app.open({ url: "/settings", isPremium: true });
+  await page.evaluate(() => localStorage.removeItem("previewHidesDevPanel"));
+  await page.reload();
+  await app.getButton("Open dev panel").click();
+  await expect(app.getButton("Expire now")).toBeEnabled();
+  await saveScreenshot("dev-panel");
 });

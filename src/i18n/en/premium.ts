@@ -31,7 +31,7 @@ export const premium = {
   purchasing: "Waiting for the store…",
   restore: "Restore purchases",
   restoring: "Restoring…",
-  terms: "Renews until cancelled. Visibility and depth stay free.",
+  terms: { renewal: "Renews until cancelled.", freeLayers: "Visibility and depth stay free." },
   outcomes: {
     cancelled: "Purchase cancelled. You haven’t been charged.",
     purchaseFailed: "The purchase didn’t go through. Check your payment method.",

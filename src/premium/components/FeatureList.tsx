@@ -22,7 +22,7 @@ export function FeatureList({ isCompact }: { isCompact: boolean }) {
         <View
           key={feature}
           role="listitem"
-          style={[styles.feature, { width: isCompact ? "50%" : "100%" }]}
+          style={[styles.feature, isCompact && styles.compactFeature]}
         >
           <Icon name={feature} size={isCompact ? 20 : 24} color="accent" />
           <Text variant={isCompact ? "secondary" : "body"} color="textPrimary" style={styles.name}>
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  feature: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  compactFeature: { width: "50%", gap: SPACING.sm },
+  feature: { width: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.md },
   name: { flexShrink: 1 },
 });

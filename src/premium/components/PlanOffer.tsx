@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import type { Plan } from "../billing";
@@ -49,10 +49,20 @@ export function PlanOffer({ plans }: { plans: Plan[] }) {
           disabled={activeRequest === "purchase"}
           onPress={restorePurchases}
         />
-        <Text variant="caption" style={{ textAlign: "center" }}>
-          {t("premium.terms")}
-        </Text>
+        <View style={styles.terms}>
+          <Text variant="caption">{t("premium.terms.renewal")}</Text>
+          <Text variant="caption">{t("premium.terms.freeLayers")}</Text>
+        </View>
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: SPACING.xs,
+  },
+});

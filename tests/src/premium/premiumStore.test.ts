@@ -1,6 +1,6 @@
-import { AppState } from "react-native";
 import { createPremiumStore } from "@/premium/premiumStore";
 import { createRecordStorage } from "@/storage/recordStorage";
+import { setAppState } from "@tests/src/support/appState";
 import { STORAGE_KEY_PREFIX, writeRecords } from "@tests/src/support/storedRecords";
 import {
   createTestServices,
@@ -137,8 +137,7 @@ describe("when getEntitlement rejects", () => {
     const store = await startOfflineSubscriber("2027-01-09T14:30:00.000Z");
 
     jest.setSystemTime(new Date("2027-01-10T06:00:00.000Z"));
-    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
-    handleAppStateChange("active");
+    setAppState("active");
 
     expect(store.state.isPremium).toBe(false);
   });
