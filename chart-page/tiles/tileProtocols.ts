@@ -5,7 +5,7 @@ import type { TileCoordinates } from "@core/tileCoordinates";
 import { toByteArray } from "base64-js";
 import { addProtocol } from "maplibre-gl";
 import { getChartState } from "../chartState";
-import { createPixelGrid, RASTER_TILE_SIZE_PX } from "../sampleGrid";
+import { addGridBorder, createPixelGrid, RASTER_TILE_SIZE_PX } from "../sampleGrid";
 import type { TiledSourceId } from "../style/sources";
 import type { Pixels } from "../worker/coloring";
 import { runFieldJob, tileStore } from "./tileLoading";

@@ -6,7 +6,6 @@ import { getMercatorTileRange } from "@core/mercatorGrid";
 import { clampToRange } from "@core/numbers";
 import { listTilesInRange, type TileRange } from "@core/tileCoordinates";
 import { getLayerTileRange, getTileBounds, getTileZoom } from "@core/tileKey";
-import type { Feature } from "geojson";
 import { getCurrentSymbol, updateChartState, type ChartState } from "../chartState";
 import { createBoxFeature } from "../geojson";
 import { createRangeGrid } from "../sampleGrid";

@@ -1,5 +1,5 @@
 import { resampleGrid } from "@chart-page/worker/resampling";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 import { createCellGrid } from "../support/grids";
 
