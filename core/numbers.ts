@@ -1,3 +1,8 @@
+/** For per-cell loops: V8 compiles `Math.round` to a branch, which is mispredicted on real data. */
+export function roundToInteger(value: number): number {
+  return Math.floor(value + 0.5);
+}
+
 export function roundToDecimals(value: number, decimalCount: number): number {
   const factor = 10 ** decimalCount;
   return Math.round(value * factor) / factor;

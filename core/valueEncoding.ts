@@ -1,5 +1,5 @@
 import type { ValueLayerId } from "./layers";
-import { clampToRange } from "./numbers";
+import { clampToRange, roundToInteger } from "./numbers";
 
 export const NO_DATA_CODE = 0;
 const MAX_CODE = 0xffff;
@@ -23,7 +23,8 @@ export const VALUE_ENCODINGS: Record<ValueLayerId, ValueEncoding> = {
 /** NaN becomes `NO_DATA_CODE`, and a value outside the encodable range saturates. */
 export function encodeValue(encoding: ValueEncoding, value: number): number {
   if (Number.isNaN(value)) return NO_DATA_CODE;
-  return clampToRange(Math.round((value - encoding.minimum) / encoding.step) + 1, 1, MAX_CODE);
+  const stepCount = roundToInteger((value - encoding.minimum) / encoding.step);
+  return clampToRange(stepCount + 1, 1, MAX_CODE);
 }
 
 /** Returns NaN for `NO_DATA_CODE`. */

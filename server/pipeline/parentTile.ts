@@ -1,3 +1,4 @@
+import { roundToInteger } from "@core/numbers";
 import { TILE_SIZE } from "@core/valueGrid";
 import {
   createValueTile,
@@ -19,11 +20,6 @@ const QUADRANT_OFFSETS = [
   QUADRANT_SIZE * TILE_SIZE + QUADRANT_SIZE,
 ];
 
-/** V8 compiles Math.round to a branch, which is mispredicted on real data. */
-function getRoundedMean(sum: number, count: number): number {
-  return Math.floor(sum / count + 0.5);
-}
-
 /** Combines the flags of the 2 × 2 cells from `firstIndex`. An empty cell's flags are 0. */
 function combineFlags(flags: Uint8Array, firstIndex: number, validCount: number): number {
   const northWest = flags[firstIndex];
@@ -40,7 +36,7 @@ function combineFlags(flags: Uint8Array, firstIndex: number, validCount: number)
     ageDaysSum += getAgeDays(cellFlags);
     if (isDilatedCell(cellFlags)) dilatedCount += 1;
   }
-  return packCellFlags(getRoundedMean(ageDaysSum, validCount), dilatedCount === validCount);
+  return packCellFlags(roundToInteger(ageDaysSum / validCount), dilatedCount === validCount);
 }
 
 function downsampleBand(
@@ -68,7 +64,7 @@ function downsampleBand(
 
       // A code is linear in its value, so the mean of the codes encodes the mean of the values.
       const parentIndex = quadrantOffset + row * TILE_SIZE + column;
-      writeCellCode(parentBand, parentIndex, getRoundedMean(codeSum, validCount));
+      writeCellCode(parentBand, parentIndex, roundToInteger(codeSum / validCount));
       parent.flags[parentIndex] = combineFlags(child.flags, firstIndex, validCount);
     }
   }
