@@ -31,18 +31,19 @@ export function DateScrubber({ width }: { width: number }) {
     if (day && day.date !== activeLayers.state.overlayDate) pickDay(day);
   }
 
-  function handlePress(day: ScrubberDay): void {
-    if (day.availability === "locked") openPaywall(() => pickDay(day));
-    else pickDay(day);
-  }
-
-  const { gesture, stripStyle } = useScrubGesture({
+  const { gesture, stripStyle, consumeReleaseClick } = useScrubGesture({
     dayCount: days.length,
     dayWidth,
     viewportWidth: width,
     selectedIndex: days.findIndex(({ date }) => date === overlayDate),
     onScrub: handleScrub,
   });
+
+  function handlePress(day: ScrubberDay): void {
+    if (consumeReleaseClick()) return;
+    if (day.availability === "locked") openPaywall(() => pickDay(day));
+    else pickDay(day);
+  }
 
   return (
     <GestureDetector gesture={gesture}>

@@ -30,10 +30,12 @@ export function useScrubGesture({
     dayIndex: number;
     translationX: number;
   } | null>(null);
+  const wasLastTouchDrag = useSharedValue(false);
 
   const gesture = Gesture.Pan()
     .withTestId("date-scrubber")
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => wasLastTouchDrag.set(false))
     .onUpdate(({ translationX }) => {
       const { startIndex, dayIndex: previousIndex } = drag.get() ?? {
         startIndex: selectedIndex,
@@ -43,7 +45,10 @@ export function useScrubGesture({
       drag.set({ startIndex, dayIndex, translationX });
       if (dayIndex !== previousIndex) scheduleOnRN(onScrub, dayIndex);
     })
-    .onFinalize(() => drag.set(null));
+    .onEnd(() => {
+      drag.set(null);
+      wasLastTouchDrag.set(true);
+    });
 
   const stripStyle = useAnimatedStyle(() => {
     const activeDrag = drag.get();
@@ -57,5 +62,12 @@ export function useScrubGesture({
     return { transform: [{ translateX }] };
   });
 
-  return { gesture, stripStyle };
+  /** Returns true once after a drag, for the click with which a mouse ends it. */
+  function consumeReleaseClick(): boolean {
+    const isReleaseClick = wasLastTouchDrag.get();
+    wasLastTouchDrag.set(false);
+    return isReleaseClick;
+  }
+
+  return { gesture, stripStyle, consumeReleaseClick };
 }

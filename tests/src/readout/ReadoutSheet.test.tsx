@@ -47,11 +47,7 @@ describe("values", () => {
     ["Too close to shore", { bathy: null }],
     ["No data (cloud or land)", { vis: null }],
   ])("shows “%s”", async (expectedText, cells) => {
-    const { server, chartPage } = await renderApp();
-    Object.assign(server.cells, cells);
-    await moveChart(chartPage);
-
-    await longPressChart(chartPage);
+    await openReadout({ cells });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -148,6 +144,20 @@ describe("actions", () => {
     await user.press(getButton("Save as site"));
 
     expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("20°03.75′ S");
+  });
+
+  it("closes once the spot is saved as a site", async () => {
+    const { user, chartPage } = await openReadout();
+    await user.press(getButton("Save as site"));
+    await user.paste(screen.getByLabelText("Name"), "Blue Hole");
+
+    await user.press(getButton("Save"));
+    await advanceTime();
+
+    expect(chartPage.getLastMessage("setMarkers").markers).toMatchObject({
+      selectedPosition: null,
+      sites: [{ name: "Blue Hole" }],
+    });
   });
 
   it("leads from the quality flag to the method", async () => {
