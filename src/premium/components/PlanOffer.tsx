@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
+import { SPACING } from "@/ui/theme";
 import type { Plan } from "../billing";
 import { usePurchases } from "../hooks/usePurchases";
 import { formatPrice } from "../prices";
