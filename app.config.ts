@@ -52,7 +52,7 @@ const ANDROID_CONFIG: ExpoConfig["android"] = {
 };
 
 const PLUGINS: ExpoConfig["plugins"] = [
-  "expo-router",
+  ["expo-router", { sitemap: false }],
   [
     "expo-location",
     {
