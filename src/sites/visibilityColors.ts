@@ -1,9 +1,13 @@
 import { getRampColor, type RgbColor } from "@core/colorRamps";
 import { LAYER_RAMPS } from "@core/layerRamps";
 
-/** Black and white text both have a contrast of 4.58:1 on a fill of this luminance. */
-const EQUAL_CONTRAST_LUMINANCE = 0.179;
+/** White text has a contrast above 4.5:1 on a fill up to this luminance. */
+const MAX_WHITE_TEXT_LUMINANCE = 0.175;
 
+/** Black text on a darker blue passes 4.5:1 too, but is hard to read in glare. */
+const MIN_BLACK_TEXT_LUMINANCE = 0.29;
+
+const APPROXIMATE_SRGB_GAMMA = 2.2;
 const TINT_OPACITY = 0.1;
 
 /** As defined by WCAG 2. */
@@ -15,12 +19,23 @@ function getRelativeLuminance(color: RgbColor): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** `fill` is the chart's colour for `visibilityM`, and `text` is readable on it. */
+/** A mid-blue that suits neither text colour is darkened for white text. */
+function getBadgeColors(color: RgbColor) {
+  const luminance = getRelativeLuminance(color);
+  if (luminance >= MIN_BLACK_TEXT_LUMINANCE) {
+    return { backgroundColor: `rgb(${color.join()})`, color: "#000000" };
+  }
+  const factor = Math.min(MAX_WHITE_TEXT_LUMINANCE / luminance, 1) ** (1 / APPROXIMATE_SRGB_GAMMA);
+  const darkenedColor = color.map((channel) => Math.floor(channel * factor));
+  return { backgroundColor: `rgb(${darkenedColor.join()})`, color: "#FFFFFF" };
+}
+
+/** `fill` is the chart's colour for `visibilityM`. */
 export function getVisibilityColors(visibilityM: number) {
   const color = getRampColor(LAYER_RAMPS.vis, visibilityM);
   return {
     fill: `rgb(${color.join()})`,
     tint: `rgba(${color.join()},${TINT_OPACITY})`,
-    text: getRelativeLuminance(color) > EQUAL_CONTRAST_LUMINANCE ? "#000000" : "#FFFFFF",
+    badge: getBadgeColors(color),
   };
 }

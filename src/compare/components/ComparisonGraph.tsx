@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { formatVisibility } from "@/i18n/quantities";
 import { useUnits } from "@/settings/useUnits";
 import type { Series } from "@/sites/conditions/siteConditions";
@@ -12,9 +13,10 @@ import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import type { ComparedSite } from "../hooks/useComparedSites";
 
-const GRAPH_HEIGHTS = { trend: 248, seasons: 168 };
+/** Fractions of the window's height, so that the table below stays in view on a small phone. */
+const HEIGHT_FRACTIONS = { trend: 0.29, seasons: 0.2 };
 
-export type Period = keyof typeof GRAPH_HEIGHTS;
+export type Period = keyof typeof HEIGHT_FRACTIONS;
 
 interface ComparisonGraphProps extends PropsWithChildren {
   period: Period;
@@ -30,6 +32,7 @@ export function ComparisonGraph(props: ComparisonGraphProps) {
   const { period, lines, indexScale, selection, onSelect, children } = props;
   const { t } = useTranslation();
   const units = useUnits();
+  const height = Math.round(useWindowDimensions().height * HEIGHT_FRACTIONS[period]);
   const selectedIndex = selection?.index ?? null;
   const describeSites = (index: number) =>
     lines.map(({ site, visM }) => `${site.name} ${describeVisibility(visM[index], units)}`);
@@ -52,7 +55,7 @@ export function ComparisonGraph(props: ComparisonGraphProps) {
             values: convertVisibilitySeries(visM, units),
           }))}
           indexScale={indexScale}
-          height={GRAPH_HEIGHTS[period]}
+          height={height}
           startsAtZero
           selectedIndex={selectedIndex}
         />

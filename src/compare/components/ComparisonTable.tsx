@@ -12,11 +12,11 @@ const MARKER_BOX_SIZE = 20;
 
 /** Widths at a font scale of 1. The figures wrap below a name that has less room. */
 const CELL_WIDTH = 52;
-const MIN_NAME_WIDTH = 100;
+const MIN_NAME_WIDTH = 136;
 
 const MAX_CELL_FONT_SCALE = 1.8;
 
-export interface TableRow extends Pick<ComparedSite, "site" | "marker"> {
+interface TableRow extends Pick<ComparedSite, "site" | "marker"> {
   remark?: string;
   /** One figure per column. Null means no data. */
   cells: (string | null)[];
@@ -51,7 +51,7 @@ export function ComparisonTable({ title, columnTitles, rows }: ComparisonTablePr
             <GraphMarker x={MARKER_BOX_SIZE / 2} y={MARKER_BOX_SIZE / 2} size="large" {...marker} />
           </Svg>
           <View style={styles.titles}>
-            <Text numberOfLines={3}>{site.name}</Text>
+            <Text>{site.name}</Text>
             {remark !== undefined && <Text variant="secondary">{remark}</Text>}
           </View>
         </View>
@@ -74,7 +74,7 @@ export function ComparisonTable({ title, columnTitles, rows }: ComparisonTablePr
     <View role="table" aria-label={title}>
       <ListGroup>
         <View style={styles.row}>
-          <Text role="heading" variant="caption" style={nameStyle}>
+          <Text role="heading" variant="caption">
             {title}
           </Text>
           <View aria-hidden style={styles.cells}>

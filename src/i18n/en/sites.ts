@@ -35,7 +35,7 @@ export const sites = {
     noMatchMessage: "Check the spelling, or try a part of the name.",
     siteCount: "{{siteCount}} of {{maxSiteCount}} sites",
     offline: "Offline. These are the latest readings on this phone.",
-    fromChartCentre: "Your position isn’t known, so distances are from the centre of the chart.",
+    fromChartCentre: "No position fix. Distances are from the centre of the chart.",
     distance: "{{distance}} away",
     cloudDays: "Cloud for {{dayCount}} days",
     noReadings: "Cloud or land",

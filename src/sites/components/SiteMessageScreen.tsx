@@ -5,7 +5,7 @@ import { Button } from "@/ui/Button";
 import { ScrollScreen } from "@/ui/Screen";
 import { StatusMessage } from "@/ui/StatusMessage";
 
-/** Stands in for a screen that cannot be shown, and leads to the list. */
+/** Replaces a screen that cannot be shown, and links to the list. */
 export function SiteMessageScreen(props: ComponentProps<typeof StatusMessage>) {
   const { t } = useTranslation();
   return (

@@ -35,8 +35,8 @@ export function VirtualSiteList({ sites, header, renderRow, ...listProps }: Virt
             index === sites.length - 1 && styles.lastRow,
           ]}
         >
-          {index > 0 && <Divider style={styles.divider} />}
           {renderRow(site)}
+          {index > 0 && <Divider style={styles.divider} />}
         </View>
       )}
       {...listProps}
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
-  divider: { marginHorizontal: SPACING.lg },
+  divider: { position: "absolute", top: 0, left: SPACING.lg, right: SPACING.lg },
 });

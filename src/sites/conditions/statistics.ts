@@ -28,11 +28,11 @@ export function getAverage(series: Series): number | null {
 /** Returns no span when the visibility is nearly constant or unknown. */
 export function findClearestMonths(monthlyVisM: Series): MonthSpan[] {
   const valuesM = monthlyVisM.filter(isNotNil);
-  const bestM = Math.max(...valuesM);
-  const rangeM = bestM - Math.min(...valuesM);
+  const maximumM = Math.max(...valuesM);
+  const rangeM = maximumM - Math.min(...valuesM);
   if (rangeM < MIN_SEASONAL_RANGE_M) return [];
 
-  const thresholdM = bestM - rangeM * CLEAREST_RANGE_FRACTION;
+  const thresholdM = maximumM - rangeM * CLEAREST_RANGE_FRACTION;
   const isClear = (monthIndex: number) =>
     (monthlyVisM[wrapToModulus(monthIndex, MONTH_COUNT)] ?? 0) >= thresholdM;
 

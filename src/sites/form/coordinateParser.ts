@@ -1,4 +1,4 @@
-// coordinate-format converts the parts to degrees. It also returns a number for junk, for 61
+// coordinate-format converts the parts to degrees. It also returns a number for invalid text, for 61
 // minutes and for the other axis's letter, so the text is validated here first.
 import { CoordinateFormat } from "coordinate-format";
 import { z } from "zod";
@@ -25,7 +25,7 @@ interface Notation {
   hasDegreeSign: boolean;
 }
 
-export type CoordinateResult = { degrees: number; notation: Notation } | { error: CoordinateError };
+type CoordinateResult = { degrees: number; notation: Notation } | { error: CoordinateError };
 
 const MINUTES_PER_DEGREE = 60;
 const SECONDS_PER_MINUTE = 60;

@@ -19,7 +19,7 @@ const MIN_INTERVAL_COUNT = 2;
 const LINE_WIDTH = 2;
 const DOT_PATTERN = [0.1, 4.5];
 
-export interface GraphSeries extends MarkerStyle {
+interface GraphSeries extends MarkerStyle {
   /** In the user's units. */
   values: Series;
 }

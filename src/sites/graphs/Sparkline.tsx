@@ -13,7 +13,7 @@ const DOT_RADIUS = 2.5;
 const MIN_SPAN_M = 8;
 
 /** Dots are illegible at this size, so cloudy days are drawn faint. */
-const GAP_OPACITY = 0.35;
+const GAP_OPACITY = 0.45;
 
 export function Sparkline({ visM }: { visM: Series }) {
   const { colors } = useTheme();

@@ -13,7 +13,7 @@ const MIN_VALUE_SPAN = 2;
 
 export type Scale = ScaleLinear<number, number>;
 
-export interface GraphPoint {
+interface GraphPoint {
   index: number;
   x: number;
   y: number;

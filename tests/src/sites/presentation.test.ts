@@ -70,12 +70,12 @@ describe("list", () => {
 
   it("keeps a contrast of 4.5:1 on the badge of every visibility", () => {
     const contrastRatios = range(5, 401).map((visibilityDm) => {
-      const { fill, text } = getVisibilityColors(visibilityDm / 10);
-      const [red, green, blue] = fill
+      const { backgroundColor, color } = getVisibilityColors(visibilityDm / 10).badge;
+      const [red, green, blue] = backgroundColor
         .match(/\d+/g)
         .map((channel) => ((channel / 255 + 0.055) / 1.055) ** 2.4);
       const luminance = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-      return { "#000000": (luminance + 0.05) / 0.05, "#FFFFFF": 1.05 / (luminance + 0.05) }[text];
+      return { "#000000": (luminance + 0.05) / 0.05, "#FFFFFF": 1.05 / (luminance + 0.05) }[color];
     });
 
     expect(Math.min(...contrastRatios)).toBeGreaterThanOrEqual(4.5);

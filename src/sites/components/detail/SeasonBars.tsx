@@ -25,8 +25,8 @@ export function SeasonBars({ monthlyVisM }: { monthlyVisM: Series }) {
   const [monthIndex, setMonthIndex] = useState(() => new Date().getMonth());
   const halfColumnWidth = width / MONTH_COUNT / 2;
   const indexScale = scaleLinear([0, MONTH_COUNT - 1], [halfColumnWidth, width - halfColumnWidth]);
-  const bestM = Math.max(...monthlyVisM.filter(isNotNil));
-  const heightScale = scaleLinear([0, bestM], [MIN_BAR_HEIGHT, MAX_BAR_HEIGHT]);
+  const maximumM = Math.max(...monthlyVisM.filter(isNotNil));
+  const heightScale = scaleLinear([0, maximumM], [MIN_BAR_HEIGHT, MAX_BAR_HEIGHT]);
   const monthLabel = t("sites.seasons.typical", { month: formatMonth(monthIndex) });
   const visibilityText = describeVisibility(monthlyVisM[monthIndex], useUnits());
 

@@ -2,9 +2,10 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { formatDistance, joinQuantity } from "@/i18n/quantities";
+import { useIsNarrowLayout } from "@/offline/hooks/useIsNarrowLayout";
 import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
@@ -22,9 +23,6 @@ import { summarizeConditions } from "@/sites/siteSummary";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { VisibilityBadge } from "./VisibilityBadge";
 
-/** Below this width, measured at a font scale of 1, the sparkline moves under the badge. */
-const MIN_WIDE_LAYOUT_WIDTH = 360;
-
 interface SiteRowProps {
   site: Site;
   conditions: SiteConditions;
@@ -35,7 +33,7 @@ interface SiteRowProps {
 export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
   const { site, conditions, distanceM, onOpenMenu } = props;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const units = useUnits();
   const { requestDeletion } = useSiteActions(site);
   const { visibilityText, detailText, isOlder, isLoading } = summarizeConditions(conditions, {
@@ -72,15 +70,13 @@ export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
         style={styles.row}
       >
         <View style={styles.titles}>
-          <Text variant="headline" numberOfLines={3}>
-            {site.name}
-          </Text>
+          <Text variant="headline">{site.name}</Text>
           <Text variant="secondary" color={isOlder ? "warning" : undefined}>
             {detailText}
           </Text>
           {distanceText && <Text variant="secondary">{distanceText}</Text>}
         </View>
-        <View style={width / fontScale < MIN_WIDE_LAYOUT_WIDTH ? styles.stacked : styles.inline}>
+        <View style={isNarrow ? styles.stacked : styles.inline}>
           <VisibilityBadge
             text={visibilityText}
             visibilityM={conditions.visibility?.value}

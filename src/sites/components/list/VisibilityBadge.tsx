@@ -19,17 +19,17 @@ export function VisibilityBadge({ text, visibilityM, isOlder, isLoading }: Visib
   const { colors } = useTheme();
   if (isLoading) return <Skeleton width={MIN_WIDTH} height={MIN_HEIGHT} />;
 
-  function getBadgeColors() {
+  function selectColors() {
     if (visibilityM === undefined) {
       return { backgroundColor: colors.controlFill, color: colors.textSecondary };
     }
-    const { fill, tint, text: textColor } = getVisibilityColors(visibilityM);
+    const { fill, tint, badge } = getVisibilityColors(visibilityM);
     return isOlder
       ? { backgroundColor: tint, borderColor: fill, color: colors.textSecondary }
-      : { backgroundColor: fill, color: textColor };
+      : badge;
   }
 
-  const { color, ...frameColors } = getBadgeColors();
+  const { color, ...frameColors } = selectColors();
   return (
     <View style={[styles.badge, frameColors]}>
       <Text variant="headline" isTabular maxFontSizeMultiplier={1.4} style={{ color }}>
