@@ -28,19 +28,18 @@ export function getCellsPerSample(grid: SampleGrid, zoom: number): number {
 
 /** Returns the cells from which `grid` is resampled. */
 export function getCellWindow(grid: SampleGrid, zoom: number): CellWindow {
-  // At the data's own zoom the grid's sides are value tile edges. Cells of a pixel show no seam
-  // there, and a margin would double the tile requests of a view.
-  const columnMargin = getCellsPerSample(grid, zoom) >= 1 ? 0 : MARGIN_CELL_COUNT;
+  // Cells of a pixel or less show no seam, and a margin would double the tile requests of a view.
+  const margin = getCellsPerSample(grid, zoom) >= 1 ? 0 : MARGIN_CELL_COUNT;
   const northWest = getCellOffset(grid, zoom, 0, 0);
   const southEast = getCellOffset(grid, zoom, grid.columnCount - 1, grid.rowCount - 1);
-  const firstColumn = Math.floor(northWest.x) - columnMargin;
-  const firstRow = Math.floor(northWest.y) - MARGIN_CELL_COUNT;
+  const firstColumn = Math.floor(northWest.x) - margin;
+  const firstRow = Math.floor(northWest.y) - margin;
   return {
     zoom,
     firstColumn,
     firstRow,
-    columnCount: Math.floor(southEast.x) + columnMargin + 1 - firstColumn,
-    rowCount: Math.floor(southEast.y) + MARGIN_CELL_COUNT + 1 - firstRow,
+    columnCount: Math.floor(southEast.x) + margin + 1 - firstColumn,
+    rowCount: Math.floor(southEast.y) + margin + 1 - firstRow,
   };
 }
 
