@@ -12,8 +12,8 @@ import type { Position } from "@core/geography";
 import { formatTilePath, type TileKey } from "@core/tileKey";
 import { isValidTileResponse, parseTileResponse, type FetchedTile } from "./tileResponse";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
-export const RETRY_COUNT = 3;
+const REQUEST_TIMEOUT_MS = 15_000;
+const RETRY_COUNT = 3;
 
 function isTransientError(error: AxiosError): boolean {
   const status = error.response?.status;

@@ -4,8 +4,11 @@ import type { NetworkMonitor } from "@/services/services";
 import type { ApiClient } from "./apiClient";
 
 /** Used while offline, and while the server has yet to publish one of its layers. */
-export const SHORT_PROBE_INTERVAL_MS = 10_000;
-export const LONG_PROBE_INTERVAL_MS = 5 * 60_000;
+const SHORT_PROBE_INTERVAL_MS = 10_000;
+const LONG_PROBE_INTERVAL_MS = 5 * 60_000;
+
+/** A probe that takes longer marks the link as stalled, well before its own timeout. */
+const STALL_TIMEOUT_MS = 2000;
 
 interface ConnectivityDependencies {
   api: Pick<ApiClient, "fetchLayers">;
@@ -16,20 +19,23 @@ interface ConnectivityDependencies {
 
 /** Decides whether the app is offline by probing `GET /layers`, which also refreshes the catalog. */
 export function createConnectivity({ api, catalog, network, signal }: ConnectivityDependencies) {
-  const state = proxy({ isOffline: false, hasProbed: false });
+  const state = proxy({ isOffline: false, hasProbed: false, isStalled: false });
   let activeProbe: { controller: AbortController; completion: Promise<void> } | null = null;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
   function cancelProbes(): void {
     activeProbe?.controller.abort();
     activeProbe = null;
     clearTimeout(probeTimer);
+    clearTimeout(stallTimer);
   }
 
   function recordProbeResult(isOffline: boolean): void {
     cancelProbes();
     state.isOffline = isOffline;
     state.hasProbed = true;
+    state.isStalled = false;
 
     const isAwaitingData = catalog.state.layers.some(
       (layer) => layer.id !== "bathy" && layer.latestDate === null,
@@ -52,6 +58,7 @@ export function createConnectivity({ api, catalog, network, signal }: Connectivi
     if (!activeProbe) {
       const controller = new AbortController();
       activeProbe = { controller, completion: runProbe(controller.signal) };
+      stallTimer = setTimeout(() => (state.isStalled = true), STALL_TIMEOUT_MS);
     }
     await activeProbe.completion;
   }
@@ -63,11 +70,16 @@ export function createConnectivity({ api, catalog, network, signal }: Connectivi
     else recordProbeResult(true);
   }
 
+  /** Also false before the first probe ends and during a stalled one, when requests are still sent. */
+  function isServerReachable(): boolean {
+    return state.hasProbed && !state.isOffline && !state.isStalled;
+  }
+
   const stopWatching = network.watchConnection(handleConnectionChange);
   signal.addEventListener("abort", stopWatching);
   signal.addEventListener("abort", cancelProbes);
 
-  return { state, probeServer };
+  return { state, probeServer, isServerReachable };
 }
 
 export type Connectivity = ReturnType<typeof createConnectivity>;

@@ -1,5 +1,4 @@
-import { proxy } from "valtio";
-import { subscribeKey } from "valtio/utils";
+import { proxy, subscribe } from "valtio";
 import type { BaseStores } from "@/services/baseStores";
 import type { TileCache } from "../cache/tileCache";
 import type { TileFetcher } from "../tiles/tileFetcher";
@@ -64,7 +63,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies) {
     await tileCache.indexLoaded;
     const region = state.regions.find((candidate) => candidate.state === "queued");
     if (!region || activeDownload) return;
-    if (connectivity.state.isOffline || dependencies.signal.aborted) return;
+    if (!connectivity.isServerReachable() || dependencies.signal.aborted) return;
 
     activeDownload = { region, controller: new AbortController() };
     await downloadRegion(region, activeDownload.controller.signal);
@@ -83,8 +82,8 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies) {
     if (interruptedRegion === region) interruptedRegion = null;
   }
 
-  subscribeKey(connectivity.state, "isOffline", (isOffline) => {
-    if (isOffline) return;
+  subscribe(connectivity.state, () => {
+    if (!connectivity.isServerReachable()) return;
     if (interruptedRegion) interruptedRegion.state = "queued";
     interruptedRegion = null;
     void processQueue();

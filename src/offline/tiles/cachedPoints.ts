@@ -52,8 +52,7 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
       .filter(tileCache.findTile);
 
     // The order follows the chart, which falls back to a finer, older day only without a server.
-    const { hasProbed, isOffline } = connectivity.state;
-    const isDateFixed = pickedDate !== undefined || (hasProbed && !isOffline);
+    const isDateFixed = pickedDate !== undefined || connectivity.isServerReachable();
     return orderBy(keys, isDateFixed ? ["date", "z"] : ["z", "date"], ["desc"]);
   }
 

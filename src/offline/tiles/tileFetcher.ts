@@ -13,7 +13,7 @@ const PRIORITIES = { download: 0, prefetch: 1, screen: 2 };
 type RequestPurpose = keyof typeof PRIORITIES;
 
 /** `failed` also stands for a request that was cancelled, or not sent because the app is offline. */
-export type FetchResult = FetchedTile | { status: "failed" };
+type FetchResult = FetchedTile | { status: "failed" };
 
 interface TileFetcherDependencies extends Pick<BaseStores, "api" | "connectivity" | "signal"> {
   tileCache: TileCache;

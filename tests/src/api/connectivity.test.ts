@@ -7,8 +7,8 @@ beforeEach(async () => {
   app.server.requests = [];
 });
 
-it("is online after a successful probe", () => {
-  expect(app.connectivity.state).toEqual({ isOffline: false, hasProbed: true });
+it("reaches the server after a successful probe", () => {
+  expect(app.connectivity.isServerReachable()).toBe(true);
 });
 
 it("is offline without a probe when the device has no network", async () => {
@@ -30,6 +30,15 @@ it.each([
 
   expect(app.connectivity.state.isOffline).toBe(true);
   expect(app.catalog.state.layers).toHaveLength(6);
+});
+
+it("does not count on the server 2 seconds into an unanswered probe", async () => {
+  app.server.connection = "unresponsive";
+
+  app.connectivity.probeServer();
+  await runPendingWork(2000);
+
+  expect(app.connectivity.isServerReachable()).toBe(false);
 });
 
 it("is offline after a probe times out", async () => {
