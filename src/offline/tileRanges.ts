@@ -1,3 +1,4 @@
+import { groupBy, mapValues } from "es-toolkit";
 import type { DataDate } from "@core/dataDates";
 import type { BoundingBox } from "@core/geography";
 import type { LayerId } from "@core/layers";
@@ -37,7 +38,7 @@ export function listViewKeys(tileSet: TileSet, view: Viewport): TileKey[] {
 }
 
 /** `tile` must have the zoom of `range`. */
-export function isTileInRange({ x, y }: TileCoordinates, range: TileRange): boolean {
+function isTileInRange({ x, y }: TileCoordinates, range: TileRange): boolean {
   return (
     y >= range.firstY &&
     y < range.firstY + range.rowCount &&
@@ -47,4 +48,17 @@ export function isTileInRange({ x, y }: TileCoordinates, range: TileRange): bool
 
 export function isTileInBox(key: TileKey, box: BoundingBox): boolean {
   return isTileInRange(key, getLayerTileRange(key.layerId, box, key.z));
+}
+
+/** Returns a test for whether a tile is in any of `ranges`. It runs once per cached tile at start. */
+export function createRangeMatcher(ranges: TileKeyRange[]): (key: TileKey) => boolean {
+  const rangesByLayerAndZoom: Partial<Record<LayerId, Partial<Record<number, TileKeyRange[]>>>> =
+    mapValues(
+      groupBy(ranges, (range) => range.layerId),
+      (layerRanges) => groupBy(layerRanges, (range) => range.z),
+    );
+  return (key) =>
+    (rangesByLayerAndZoom[key.layerId]?.[key.z] ?? []).some(
+      (range) => range.date === key.date && isTileInRange(key, range),
+    );
 }

@@ -18,8 +18,7 @@ interface TileFilesDependencies {
 }
 
 /** Null when the tile is not cached. */
-export type CachedContent<Content> =
-  { status: "loaded"; content: Content } | { status: "empty" } | null;
+type CachedContent<Content> = { status: "loaded"; content: Content } | { status: "empty" } | null;
 
 /**
  * Reads, writes and deletes tile files, and keeps the index in step. No function rejects. File

@@ -1,16 +1,12 @@
-import { groupBy, mapValues } from "es-toolkit";
+import { mapValues } from "es-toolkit";
 import type { RecordStorage } from "@/storage/recordStorage";
 import type { DataDate } from "@core/dataDates";
 import { LAYER_DEFINITIONS, type LayerId } from "@core/layers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import { isTileInRange, type TileKeyRange } from "../tileRanges";
+import { createRangeMatcher, type TileKeyRange } from "../tileRanges";
 import type { CachedTile } from "./cachedTile";
 import { createEvictionOrder } from "./evictionOrder";
 import { createIndexShards } from "./indexShards";
-
-function getZoomLevelId({ layerId, date, z }: TileKey | TileKeyRange): string {
-  return `${layerId}/${date}/${z}`;
-}
 
 /**
  * The list of cached tiles. It is plain data, because a valtio proxy of this size takes seconds to
@@ -20,13 +16,12 @@ export function createTileIndex(storage: RecordStorage) {
   const shards = createIndexShards(storage);
   const tilesByPath = new Map<string, CachedTile>();
   const tileCountsByDate = mapValues(LAYER_DEFINITIONS, () => new Map<DataDate, number>());
-  let pinnedRanges: Partial<Record<string, TileKeyRange[]>> = {};
+  let isPinned = createRangeMatcher([]);
   let pinnedTiles = createEvictionOrder();
   let unpinnedTiles = createEvictionOrder();
 
   function getEvictionOrder({ key }: CachedTile) {
-    const isPinned = pinnedRanges[getZoomLevelId(key)]?.some((range) => isTileInRange(key, range));
-    return isPinned ? pinnedTiles : unpinnedTiles;
+    return isPinned(key) ? pinnedTiles : unpinnedTiles;
   }
 
   function changeTileCount({ layerId, date }: TileKey, difference: number): void {
@@ -77,7 +72,7 @@ export function createTileIndex(storage: RecordStorage) {
   }
 
   function setPinnedRanges(ranges: TileKeyRange[]): void {
-    pinnedRanges = groupBy(ranges, getZoomLevelId);
+    isPinned = createRangeMatcher(ranges);
     pinnedTiles = createEvictionOrder();
     unpinnedTiles = createEvictionOrder();
     tilesByPath.forEach((tile) => getEvictionOrder(tile).addTile(tile));
