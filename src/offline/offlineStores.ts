@@ -35,5 +35,3 @@ export async function createOfflineStores(baseStores: BaseStores) {
 
   return { ...tileStores, regions };
 }
-
-export type OfflineStores = Awaited<ReturnType<typeof createOfflineStores>>;

@@ -5,7 +5,7 @@ export const offline = {
     empty: "Offline – no saved data yet",
   },
   areaName: "Around {{place}}",
-  coordinate: "{{degrees}}° {{hemisphere}}",
+  coordinate: "{{degrees}}°\u00A0{{hemisphere}}",
   storage: {
     title: "Offline storage",
     ofCap: "of {{cap}}",
@@ -40,7 +40,7 @@ export const offline = {
     progress: "{{saved}} of {{expected}}",
     status: {
       ready: "{{date}} · {{size}} · Ready",
-      outdated: "{{date}} · {{size}} · Out of date",
+      outdated: "{{date}} · {{size}} · Out\u00A0of\u00A0date",
       queued: "Waiting to download",
       awaitingSignal: "Waiting for a signal",
       downloading: "Downloading",
@@ -71,7 +71,7 @@ export const offline = {
   name: { label: "Name", required: "Name required" },
   download: {
     title: "Download this view",
-    titleWithSize: "Download this view · about {{size}}",
+    titleWithSize: "Download this view · about\u00A0{{size}}",
     start: "Download",
     startLater: "Download when online",
     size: "Estimated size",

@@ -4,12 +4,16 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+import type { BoundingBox } from "@core/geography";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
+import { AreaThumbnail } from "./AreaThumbnail";
 
 interface AreaRowProps extends PropsWithChildren {
   name: string;
   status: string;
   hasProblem?: boolean;
-  thumbnail: ReactNode;
+  bounds: BoundingBox;
+  thumbnailRevision?: number;
   /** A button at the end of the row, in place of the "more" icon. */
   action?: ReactNode;
   onPress(): void;
@@ -17,11 +21,12 @@ interface AreaRowProps extends PropsWithChildren {
 
 /** A downloaded region or a viewed area. `children` go between its name and its status. */
 export function AreaRow(props: AreaRowProps) {
-  const { name, status, hasProblem, thumbnail, action, onPress, children } = props;
+  const { name, status, hasProblem, bounds, thumbnailRevision, action, onPress, children } = props;
+  const thumbnailSize = useIsNarrowLayout() ? 40 : 56;
   return (
     <View style={styles.row}>
       <Touchable aria-label={`${name}, ${status}`} onPress={onPress} style={styles.summary}>
-        {thumbnail}
+        <AreaThumbnail bounds={bounds} size={thumbnailSize} revision={thumbnailRevision} />
         <View style={styles.texts}>
           <Text variant="headline" numberOfLines={2}>
             {name}

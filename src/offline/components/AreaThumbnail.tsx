@@ -12,13 +12,13 @@ import { buildWaterImageUri } from "../thumbnails/waterImage";
 
 interface AreaThumbnailProps {
   bounds: BoundingBox;
-  size?: number;
+  size: number;
   /** A change of this value draws the thumbnail again from the cache. */
   revision?: number;
 }
 
 /** The area's cached visibility under its coastline. Decorative. */
-export function AreaThumbnail({ bounds, size = 56, revision }: AreaThumbnailProps) {
+export function AreaThumbnail({ bounds, size, revision }: AreaThumbnailProps) {
   const stores = useStores();
   const { colors } = useTheme();
   const [drawing, setDrawing] = useState<{ landPath: string; waterUri: string | null }>();

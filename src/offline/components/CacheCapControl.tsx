@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
@@ -10,6 +10,7 @@ import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { formatSize } from "../formatSize";
+import { WrappingRow } from "./WrappingRow";
 
 const CAP_STEP_MB = 100;
 
@@ -19,6 +20,7 @@ export function CacheCapControl() {
   const { settings, tileCache, services } = useStores();
   const { cacheCapMB } = useSnapshot(settings.state);
   const [draggedCapMB, setDraggedCapMB] = useState<number | null>(null);
+  const isSlidingRef = useRef(false);
   const shownCapMB = draggedCapMB ?? cacheCapMB;
   const shownCap = formatSize(shownCapMB * BYTES_PER_MB);
 
@@ -39,18 +41,25 @@ export function CacheCapControl() {
   }
 
   async function commitCap(capMB: number): Promise<void> {
+    isSlidingRef.current = false;
     if (await confirmCap(capMB * BYTES_PER_MB)) settings.setCacheCapMB(capMB);
     setDraggedCapMB(null);
   }
 
+  function handleValueChange(capMB: number): void {
+    setDraggedCapMB(capMB);
+    // A screen reader changes the value without the events that start and complete a slide.
+    if (!isSlidingRef.current) void commitCap(capMB);
+  }
+
   return (
     <View style={styles.control}>
-      <View style={styles.heading}>
+      <WrappingRow>
         <Text>{t("offline.storage.limit")}</Text>
         <Text variant="secondary" isTabular>
           {shownCap}
         </Text>
-      </View>
+      </WrappingRow>
       <View style={styles.track}>
         <Text variant="caption">{formatNumber(MIN_CACHE_CAP_MB, 0)}</Text>
         <Slider
@@ -60,7 +69,8 @@ export function CacheCapControl() {
           maximumValue={MAX_CACHE_CAP_MB}
           step={CAP_STEP_MB}
           value={shownCapMB}
-          onValueChange={setDraggedCapMB}
+          onSlidingStart={() => (isSlidingRef.current = true)}
+          onValueChange={handleValueChange}
           onSlidingComplete={commitCap}
         />
         <Text variant="caption">{formatNumber(MAX_CACHE_CAP_MB, 0)}</Text>
@@ -71,12 +81,5 @@ export function CacheCapControl() {
 
 const styles = StyleSheet.create({
   control: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-  },
   track: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 });

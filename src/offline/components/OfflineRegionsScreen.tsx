@@ -11,6 +11,7 @@ import { Skeleton } from "@/ui/Skeleton";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { formatSize } from "../formatSize";
 import { useDownloadPlan } from "../hooks/useDownloadPlan";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { DownloadForm } from "./DownloadForm";
 import { RegionSection } from "./RegionSection";
 import { StorageMeter } from "./StorageMeter";
@@ -19,6 +20,7 @@ import { ViewedAreaSection } from "./ViewedAreaSection";
 function DownloadViewButton() {
   const { t } = useTranslation();
   const plan = useDownloadPlan();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
   const label =
@@ -28,7 +30,11 @@ function DownloadViewButton() {
 
   return (
     <>
-      <Button icon="download" label={label} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        icon={isNarrow ? undefined : "download"}
+        label={label}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <ModalSheet onClose={closeSheet}>
           <SheetTitleBar title={t("offline.download.title")} onClose={closeSheet} />

@@ -9,7 +9,6 @@ import { MAX_REGION_NAME_LENGTH } from "../regions/offlineRegion";
 interface RegionNameFormProps {
   /** Shown until the user edits the field. */
   defaultName: string;
-  autoFocus?: boolean;
   submitLabel: string;
   submitIcon?: IconName;
   onSubmit(name: string): void;
@@ -17,7 +16,7 @@ interface RegionNameFormProps {
 
 /** Must be inside a sheet, which it lifts above the keyboard. */
 export function RegionNameForm(props: RegionNameFormProps) {
-  const { defaultName, autoFocus, submitLabel, submitIcon, onSubmit } = props;
+  const { defaultName, submitLabel, submitIcon, onSubmit } = props;
   const { t } = useTranslation();
   const [editedText, setEditedText] = useState<string | null>(null);
   const text = editedText ?? defaultName;
@@ -31,7 +30,6 @@ export function RegionNameForm(props: RegionNameFormProps) {
         onChangeText={setEditedText}
         errorMessage={name === "" ? t("offline.name.required") : undefined}
         maxLength={MAX_REGION_NAME_LENGTH}
-        autoFocus={autoFocus}
         autoCapitalize="words"
         returnKeyType="done"
         selectTextOnFocus

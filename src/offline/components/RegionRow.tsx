@@ -12,7 +12,6 @@ import type { ListedRegion } from "../hooks/useRegions";
 import { isRegionBusy } from "../regions/offlineRegion";
 import { formatRegionStatus, isProblemStatus } from "../regions/regionStatus";
 import { AreaRow } from "./AreaRow";
-import { AreaThumbnail } from "./AreaThumbnail";
 import { DownloadProgressBar } from "./DownloadProgressBar";
 import { RegionMenu } from "./RegionMenu";
 import { RenameRegionSheet } from "./RenameRegionSheet";
@@ -66,7 +65,8 @@ export function RegionRow({ region }: { region: ListedRegion }) {
         name={region.name}
         status={status}
         hasProblem={isProblemStatus(region.status)}
-        thumbnail={<AreaThumbnail bounds={region.bbox} revision={region.bytes} />}
+        bounds={region.bbox}
+        thumbnailRevision={region.bytes}
         action={region.status !== "ready" && <RegionAction region={region} />}
         onPress={() => setOpenSheet("menu")}
       >

@@ -20,7 +20,6 @@ export function RenameRegionSheet({ region, onClose }: { region: OfflineRegion; 
     <ModalSheet onClose={onClose}>
       <SheetTitleBar title={t("offline.menu.rename")} onClose={onClose} />
       <RegionNameForm
-        autoFocus
         defaultName={region.name}
         submitLabel={t("common.actions.save")}
         onSubmit={saveName}

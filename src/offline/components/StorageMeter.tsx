@@ -12,6 +12,7 @@ import { Text } from "@/ui/Text";
 import { RADII, SPACING, useTheme } from "@/ui/theme";
 import { formatSize } from "../formatSize";
 import { CacheCapSheet } from "./CacheCapSheet";
+import { WrappingRow } from "./WrappingRow";
 
 const BAR_HEIGHT = 8;
 
@@ -31,7 +32,7 @@ export function StorageMeter() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <WrappingRow>
         <QuantityText
           quantity={{ ...formatByteSize(totalBytes), unit: t("offline.storage.ofCap", { cap }) }}
         />
@@ -41,7 +42,7 @@ export function StorageMeter() {
           aria-label={t("offline.storage.changeLimit")}
           onPress={() => setIsCapSheetOpen(true)}
         />
-      </View>
+      </WrappingRow>
       <View aria-hidden style={[styles.bar, { backgroundColor: colors.controlFill }]}>
         {segments
           .filter(({ bytes }) => bytes > 0)
@@ -69,13 +70,6 @@ export function StorageMeter() {
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm },
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-  },
   bar: { height: BAR_HEIGHT, flexDirection: "row", borderRadius: RADII.pill, overflow: "hidden" },
   segment: { minWidth: SPACING.xs },
   legend: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, marginTop: SPACING.sm },

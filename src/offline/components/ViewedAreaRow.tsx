@@ -10,8 +10,8 @@ import { formatSize } from "../formatSize";
 import { useAreaActions } from "../hooks/useAreaActions";
 import type { ViewedArea } from "../viewedAreas";
 import { AreaRow } from "./AreaRow";
-import { AreaThumbnail } from "./AreaThumbnail";
 
+/** The Atlantic stands for the zoomed-out tiles, which may lie anywhere. */
 const OVERVIEW_BOUNDS: BoundingBox = [-110, -60, 50, 65];
 
 export function ViewedAreaRow({ area }: { area: ViewedArea }) {
@@ -33,12 +33,7 @@ export function ViewedAreaRow({ area }: { area: ViewedArea }) {
 
   return (
     <>
-      <AreaRow
-        name={name}
-        status={status}
-        thumbnail={<AreaThumbnail bounds={bounds} />}
-        onPress={() => setIsMenuOpen(true)}
-      />
+      <AreaRow name={name} status={status} bounds={bounds} onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (
         <ActionMenu
           title={name}

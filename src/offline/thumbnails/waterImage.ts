@@ -30,7 +30,10 @@ async function readFrameTiles(frame: ThumbnailFrame, stores: WaterImageStores) {
   const keys = listViewKeys({ layerId: "vis", date, maxZoom: getMaxZoom(catalog, "vis") }, view);
 
   const frameTiles: (TileCoordinates & { values: ValueTile })[] = [];
-  for (const key of keys.flatMap((viewKey) => tileCache.listDrawableKeys(viewKey).slice(0, 1))) {
+  for (const viewKey of keys) {
+    // An ancestor above the parent would show as a few large squares.
+    const key = tileCache.listDrawableKeys(viewKey).find(({ z }) => z >= viewKey.z - 1);
+    if (!key) continue;
     const values = await valueTiles.readValueTile(
       { ...key, layerId: "vis" },
       { isCacheOnly: true },

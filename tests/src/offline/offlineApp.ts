@@ -15,8 +15,11 @@ export const SINAI_VIEW = { bounds: [34.2, 27.5, 34.8, 28], zoom: 8 };
 /** Longer than every batch interval and retry delay, and shorter than a request timeout. */
 const SETTLE_DURATION_MS = 9000;
 
+/** Ends the app that is running. */
+let appController = new AbortController();
+
 beforeEach(() => jest.useFakeTimers({ now: new Date(TEST_TIME) }));
-afterEach(() => jest.clearAllTimers());
+afterEach(() => appController.abort());
 
 export function runPendingWork(durationMs = SETTLE_DURATION_MS) {
   return jest.advanceTimersByTimeAsync(durationMs);
@@ -61,10 +64,11 @@ export function listTileRequests(server) {
   return server.requests.flatMap(({ url }) => url.match(/^\/tiles\/(.*)/)?.[1] ?? []);
 }
 
-/** Starts the base and offline stores, without screens. */
+/** Starts the base and offline stores, without screens, in place of any that are running. */
 export async function startOfflineApp(services = createTestServices()) {
-  const controller = new AbortController();
-  const baseStores = await createBaseStores(services, controller.signal);
+  appController.abort();
+  appController = new AbortController();
+  const baseStores = await createBaseStores(services, appController.signal);
   const stores = { ...baseStores, ...(await createOfflineStores(baseStores)) };
   await runPendingWork(0);
 
@@ -93,9 +97,6 @@ export async function startOfflineApp(services = createTestServices()) {
       return region;
     },
     /** Ends the app without warning, as the system may, and starts it again. */
-    restart() {
-      controller.abort();
-      return startOfflineApp(services);
-    },
+    restart: () => startOfflineApp(services),
   };
 }

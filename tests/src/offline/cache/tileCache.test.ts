@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range } from "es-toolkit";
-import { AppState } from "react-native";
 import { createTileIndex } from "@/offline/cache/tileIndex";
+import { setAppState } from "@tests/src/support/appState";
 import { LATEST_DATE } from "@tests/src/support/fakeServer";
 import {
   createKey,
@@ -112,8 +112,7 @@ describe("the stored index", () => {
   it("is saved at once when the app enters the background", async () => {
     await app.tileCache.storeTile(createKey(), SMALL_TILE);
 
-    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
-    handleAppStateChange("background");
+    setAppState("background");
     await runPendingWork(0);
 
     expect(countShardWrites()).toBe(1);

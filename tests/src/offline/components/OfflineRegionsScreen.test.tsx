@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { sendPageMessage } from "@tests/src/support/chartActions";
 import { createLayers, LATEST_DATE } from "@tests/src/support/fakeServer";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
 import { readRecord } from "@tests/src/support/storedRecords";
@@ -22,7 +23,7 @@ async function renderOffline({ regions = [], sites = [], view = undefined, ...op
   if (view) {
     const camera = { lat: 24.85, lon: -80.65, zoom: view.zoom, bearingDeg: 0, pitchDeg: 0 };
     const message = { type: "viewChanged", camera, bounds: view.bounds, isSettled: true };
-    await act(async () => app.chartPage.sendMessage(message));
+    await sendPageMessage(app.chartPage, message);
   }
   await advanceTime(3000);
 
@@ -261,6 +262,19 @@ describe("the storage limit", () => {
 
     expect(screen.getByText("0.1 of 200 MB")).toBeOnTheScreen();
     expect(dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ["stays while the slider is dragged", ["slidingStart", "valueChange"], "0 of 1,024 MB"],
+    ["follows a screen reader's adjustment", ["valueChange"], "0 of 900 MB"],
+  ])("%s", async (_title, eventNames, expectedText) => {
+    const { pressButton } = await renderOffline();
+    await pressButton("Change storage limit");
+
+    for (const name of eventNames) fireEvent(screen.getByLabelText("Storage limit"), name, 900);
+    await advanceTime();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it.each([
