@@ -1,0 +1,71 @@
+import { sortBy } from "es-toolkit";
+import * as fc from "fast-check";
+import { afterAll, beforeAll, expect, it } from "vitest";
+import { getRegionArea, listRegionKeys } from "@/offline/regions/regionTiles";
+import { downloadMissingTiles } from "@/offline/regions/tileDownload";
+import { listEntitledTileSets } from "@/offline/tileSets";
+import { startTileStores } from "@tests/support/nodeTileStores";
+import { serveSampleData } from "@tests/support/sampleApi";
+
+const MAX_ZOOMS = { vis: 1, sst: 0, chl: 0, currents: 0, bathy: 2 };
+const SELECTION = { dayCounts: { vis: 2, sst: 1, chl: 1, currents: 1 }, hasBathymetry: true };
+const WORLD_AREA = getRegionArea({ bounds: [-180, -90, 180, 90], zoom: 0 });
+
+const positionArbitrary = fc.noBias(
+  fc.record({
+    lat: fc.integer({ min: -90_000, max: 90_000 }).map((millidegrees) => millidegrees / 1000),
+    lon: fc.integer({ min: -180_000, max: 180_000 }).map((millidegrees) => millidegrees / 1000),
+  }),
+);
+
+let server;
+let stores;
+let previousDate;
+
+beforeAll(async () => {
+  server = await serveSampleData(MAX_ZOOMS, SELECTION);
+  stores = await startTileStores({ serverUrl: server.url });
+  await stores.setConnected(true);
+  const { layers } = stores.catalog.state;
+  previousDate = layers[0].publishedDates.at(-2);
+  const tileSets = [null, previousDate].flatMap((date) => listEntitledTileSets(layers, true, date));
+  await downloadMissingTiles({
+    ...stores,
+    keys: listRegionKeys(WORLD_AREA, tileSets),
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+  });
+  await stores.setConnected(false);
+  // Stopping ends the probes, so the stores stay offline although the server is still running.
+  stores.stop();
+});
+
+afterAll(() => server.close());
+
+async function readPointsBothWays(pointCount, pickedDate = undefined) {
+  const serverSamples = [];
+  const offlineSamples = [];
+  // Sorted by longitude, so that each tile is decoded once.
+  for (const position of sortBy(fc.sample(positionArbitrary, pointCount), ["lon"])) {
+    serverSamples.push(await stores.api.fetchPoint(position, pickedDate));
+    offlineSamples.push(
+      (await stores.cachedPoints.readCachedPoint(position, { pickedDate })).sample,
+    );
+  }
+  return { serverSamples, offlineSamples };
+}
+
+it("reads 1,000 random points the same offline as from /point", async () => {
+  const { serverSamples, offlineSamples } = await readPointsBothWays(1000);
+
+  expect(offlineSamples).toEqual(serverSamples);
+  expect(new Set(offlineSamples.map(({ visQuality }) => visQuality))).toEqual(
+    new Set(["satellite", "dilated", "none"]),
+  );
+});
+
+it("reads the points of a picked day the same offline as from /point", async () => {
+  const { serverSamples, offlineSamples } = await readPointsBothWays(100, previousDate);
+
+  expect(offlineSamples).toEqual(serverSamples);
+});
