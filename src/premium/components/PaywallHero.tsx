@@ -36,9 +36,9 @@ function FadedEdge({ color }: { color: string }) {
 
 function WaveEdge({ color }: { color: string }) {
   return (
-    <View style={[styles.edge, { height: 48 }]}>
+    <View style={[styles.edge, { height: 52 }]}>
       <Svg {...STRETCHED_SVG_PROPS}>
-        <Path d="M0,30 Q25,-20 50,30 T100,30 V100 H0 Z" fill={color} />
+        <Path d="M0,20 Q25,-18 50,20 T100,20 V100 H0 Z" fill={color} />
       </Svg>
     </View>
   );
