@@ -15,6 +15,9 @@ import { isLandCell } from "@server/pipeline/landMask";
 import { getSampleDegrees, type SourceGrid } from "@server/sources/sourceGrid";
 import type { GridLayerId } from "@server/sources/sources";
 
+/** Coarser than the step of a tile and finer than the readout's. It keeps a month within 2 GB. */
+const SECCHI_STEP_M = 0.03;
+
 export type GridContent =
   | { sourceId: GridLayerId; date: DataDate }
   | { sourceId: "bathy" }
@@ -30,7 +33,8 @@ export interface GridTask {
 function createObservedSecchiField(ocean: Ocean, epochDay: number): Field {
   const getCloud = createCloudField(ocean, epochDay);
   const getSecchiM = createSecchiField(ocean, epochDay);
-  return (lat, lon) => (getCloud(lat, lon) > 0 ? NaN : getSecchiM(lat, lon));
+  return (lat, lon) =>
+    getCloud(lat, lon) > 0 ? NaN : Math.round(getSecchiM(lat, lon) / SECCHI_STEP_M) * SECCHI_STEP_M;
 }
 
 /** Only `vis` has cloud gaps. The real `sst` and `chl` layers have a gap-free second source. */
