@@ -1,120 +1,23 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { sendPageMessage } from "@tests/src/support/chartActions";
-import { createLayers, LATEST_DATE } from "@tests/src/support/fakeServer";
-import { advanceTime, renderApp } from "@tests/src/support/renderApp";
+import { advanceTime } from "@tests/src/support/renderApp";
 import { readRecord } from "@tests/src/support/storedRecords";
-import { createTestServices } from "@tests/src/support/testServices";
 import { DIVE_SITES } from "@tests/support/sites";
-import { createRegion } from "@tests/support/regions";
-import { KEYS_VIEW, MB, overrideResponse, SINAI_VIEW } from "../offlineApp";
-
-const KEYS_REGION = createRegion("Florida Keys", KEYS_VIEW, createLayers());
-const OUTDATED_REGIONS = [
-  createRegion("Florida Keys", KEYS_VIEW, createLayers("2027-01-06")),
-  createRegion("Sinai", SINAI_VIEW, createLayers("2027-01-06")),
-];
-
-const getButton = (name) => screen.getByRole("button", { name });
-
-/** `regions` are stored as queued, so they download while the app starts. */
-async function renderOffline({ regions = [], sites = [], view = undefined, ...options } = {}) {
-  const records = { regions: { regions }, sites: { sites } };
-  const app = await renderApp({ url: "/offline", records, ...options });
-  if (view) {
-    const camera = { lat: 24.85, lon: -80.65, zoom: view.zoom, bearingDeg: 0, pitchDeg: 0 };
-    const message = { type: "viewChanged", camera, bounds: view.bounds, isSettled: true };
-    await sendPageMessage(app.chartPage, message);
-  }
-  await advanceTime(3000);
-
-  async function pressButton(name) {
-    await act(async () => fireEvent.press(getButton(name)));
-    await advanceTime(3000);
-  }
-  return { ...app, pressButton };
-}
-
-function createServicesWithResponse(urlPart, response) {
-  const services = createTestServices();
-  return { services, restoreServer: overrideResponse(services.server, urlPart, response) };
-}
-
-/** Starts with a region of 240 MB: six true-colour tiles of 40 MB. */
-function renderWithLargeRegion(options = {}) {
-  const jpegBytes = new Uint8Array(40 * MB);
-  jpegBytes.set([0xff, 0xd8]);
-  jpegBytes.set([0xff, 0xd9], jpegBytes.length - 2);
-  const response = {
-    status: 200,
-    headers: { "content-type": "image/jpeg" },
-    data: jpegBytes.buffer,
-  };
-  const { services } = createServicesWithResponse("/truecolor/", response);
-  const layers = [{ layerId: "truecolor", date: LATEST_DATE, maxZoom: 5 }];
-  return renderOffline({ services, regions: [{ ...KEYS_REGION, layers }], ...options });
-}
-
-async function slideCapTo(capMB) {
-  await act(async () =>
-    fireEvent(screen.getByLabelText("Storage limit"), "slidingComplete", capMB),
-  );
-  await advanceTime(1000);
-}
+import { KEYS_VIEW, SINAI_VIEW } from "../offlineApp";
+import {
+  createServicesWithResponse,
+  getButton,
+  KEYS_REGION,
+  OUTDATED_REGIONS,
+  renderOffline,
+  renderWithLargeRegion,
+  slideCapTo,
+} from "./offlineScreen";
 
 it("explains offline use while nothing is saved", async () => {
   await renderOffline();
 
   expect(screen.getByText("Take the chart to sea")).toBeOnTheScreen();
   expect(screen.getByText("0 of 1,024 MB")).toBeOnTheScreen();
-});
-
-describe("Download this view", () => {
-  it("shows the estimate before it downloads", async () => {
-    await renderOffline({ view: KEYS_VIEW });
-
-    expect(getButton("Download this view · about 1.2 MB")).toBeOnTheScreen();
-  });
-
-  it("names the region after a saved site inside it", async () => {
-    const { pressButton } = await renderOffline({ view: KEYS_VIEW, sites: DIVE_SITES });
-
-    await pressButton(/^Download this view/);
-    await pressButton("Download");
-
-    expect(getButton("Alligator Reef, 8 Jan · 0.1 MB · Ready")).toBeOnTheScreen();
-  });
-
-  it("follows a download that starts from the chart", async () => {
-    const { pressButton } = await renderOffline({ url: "/", view: KEYS_VIEW });
-
-    await pressButton("Download this view");
-    await pressButton("Download");
-
-    expect(screen.getByText("This area now works without a signal.")).toBeOnTheScreen();
-  });
-
-  it("refuses a view over 200 MB and offers to zoom in", async () => {
-    const { pressButton, chartPage } = await renderOffline({
-      view: { bounds: [-80, -40, 80, 40], zoom: 4 },
-    });
-    await pressButton(/^Download this view/);
-
-    await pressButton("Zoom in");
-
-    expect(chartPage.getLastMessage("setCamera").target.bounds).toEqual([-40, -20, 40, 20]);
-  });
-
-  it("refuses a view that does not fit beside the other downloads", async () => {
-    const { pressButton } = await renderWithLargeRegion({
-      settings: { cacheCapMB: 240 },
-      view: SINAI_VIEW,
-    });
-
-    await pressButton(/^Download this view/);
-
-    expect(screen.getByText("Not enough room")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Download" })).toBeNull();
-  });
 });
 
 describe("a running download", () => {
