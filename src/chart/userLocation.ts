@@ -8,7 +8,7 @@ import type { CameraStore } from "./cameraStore";
 const FIX_TIMEOUT_MS = 20_000;
 
 /** The stage of a request to centre the chart on the user. */
-export type LocateStatus = "idle" | "requesting" | "denied" | "searching" | "timedOut";
+type LocateStatus = "idle" | "requesting" | "denied" | "searching" | "timedOut";
 
 interface UserLocationDependencies {
   location: LocationProvider;

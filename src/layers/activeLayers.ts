@@ -26,9 +26,7 @@ export function createActiveLayers(
 ) {
   function getDefaultDate(layerId: DatedLayerId): DataDate | null {
     const latestDate = catalog.findLayer(layerId)?.latestDate ?? null;
-    // Until the first probe ends, the link may be one that never answers.
-    const isOnline = connectivity.state.hasProbed && !connectivity.state.isOffline;
-    if (isOnline || !view.bounds) return latestDate;
+    if (connectivity.isServerReachable() || !view.bounds) return latestDate;
 
     const viewport = { bounds: view.bounds, zoom: view.camera.zoom };
     return tileCache.findCachedDate(layerId, viewport) ?? latestDate;

@@ -14,7 +14,7 @@ import type { LayerId, ValueLayerId } from "@core/layers";
 
 const TARGET_TICK_COUNT = 4;
 
-export interface LegendScale {
+interface LegendScale {
   ramp: ColorRamp;
   /** `fraction` runs from 0 at the start of the ramp to 1 at its end. */
   ticks: { fraction: number; label: string }[];

@@ -27,7 +27,7 @@ function findTileDate(
   pickedDate?: DataDate,
 ): DataDate | null {
   if (pickedDate) return findPublishedDate(layer, pickedDate);
-  if (connectivity.state.hasProbed && !connectivity.state.isOffline) return layer.latestDate;
+  if (connectivity.isServerReachable()) return layer.latestDate;
   return tileCache.findCachedDate("vis", { bounds, zoom: layer.maxZoom });
 }
 

@@ -97,7 +97,7 @@ export function getReadoutField(
 }
 
 export function getFieldLabel(layerId: ValueLayerId): string {
-  return layerId === "currents" ? t("readout.currentWithoutTide") : t(`readout.fields.${layerId}`);
+  return t(`readout.fields.${layerId}`);
 }
 
 export function formatOwnDate(date: DataDate): string {

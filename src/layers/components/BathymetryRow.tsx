@@ -18,7 +18,7 @@ export function BathymetryRow() {
     <View style={styles.row}>
       <LayerSummary layerId="bathy" details={layer?.sourceName ?? t("layers.noDataYet")}>
         <Switch
-          aria-label={t("common.layerNames.bathy")}
+          accessibilityLabel={t("common.layerNames.bathy")}
           value={isBathymetryShaded}
           onValueChange={layerSelection.setBathymetryShaded}
           trackColor={{ true: colors.accent, false: colors.grabber }}

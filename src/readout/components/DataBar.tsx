@@ -11,7 +11,7 @@ import { Touchable } from "@/ui/Touchable";
 import type { DatedLayerId, ValueLayerId } from "@core/layers";
 import { useCrosshairReadout } from "../hooks/useCrosshairReadout";
 import { useFieldOptions } from "../hooks/useFieldOptions";
-import { formatFieldValue, getReadoutField } from "../readoutFields";
+import { formatFieldValue, getFieldLabel, getReadoutField } from "../readoutFields";
 import { FieldValue } from "./FieldValue";
 
 const DEFAULT_COLUMNS = ["vis", "sst", "bathy"] as const;
@@ -60,7 +60,7 @@ export function DataBar() {
     <GlassPanel style={styles.bar}>
       {layerIds.map((layerId) => {
         const field = getReadoutField(layerId, readout, fieldOptions);
-        const label = t(`readout.fields.${layerId}`);
+        const label = getFieldLabel(layerId);
         return (
           <Touchable
             key={layerId}

@@ -7,8 +7,8 @@ import { loadClearestNearby, type ClearestNearby } from "../clearestNearby";
 
 export function useClearestNearby({ lat, lon, visM }: PointSample): ClearestNearby | null {
   const stores = useStores();
-  const { pickedDate } = useSnapshot(stores.activeLayers.state);
-  const { isOffline, hasProbed } = useSnapshot(stores.connectivity.state);
+  const { pickedDate, visibilityDate } = useSnapshot(stores.activeLayers.state);
+  const { isOffline } = useSnapshot(stores.connectivity.state);
   const [nearby, setNearby] = useState<ClearestNearby | null>(null);
 
   useEffect(() => {
@@ -23,7 +23,7 @@ export function useClearestNearby({ lat, lon, visM }: PointSample): ClearestNear
       isCurrent = false;
       setNearby(null);
     };
-  }, [stores, lat, lon, visM, pickedDate, isOffline, hasProbed]);
+  }, [stores, lat, lon, visM, pickedDate, visibilityDate, isOffline]);
 
   return nearby;
 }

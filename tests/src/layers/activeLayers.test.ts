@@ -74,6 +74,20 @@ describe("a new day", () => {
   });
 });
 
+it("shows the cached day at once after a start on a link that never answers", async () => {
+  const stores = await startChart();
+  await stores.settleView();
+  stores.services.server.getTileBytes = () => Uint8Array.of(0);
+  await publishDay(stores, "2027-01-09");
+  stores.services.server.connection = "unresponsive";
+  const restarted = await startChart(stores.services);
+
+  await restarted.settleView();
+  await flushUpdates();
+
+  expect(restarted.activeLayers.state.overlayDate).toBe("2027-01-08");
+});
+
 describe("expiry", () => {
   it("returns the chart to visibility, also offline", async () => {
     const { layerSelection, activeLayers, services } = await startWithPremiumForOneMinute();
