@@ -1,5 +1,14 @@
-import { sql } from "kysely";
+import { sql, type Expression } from "kysely";
 import type { Database } from "./schema";
+
+function getLockKey(lockName: string | Expression<string>) {
+  return sql`hashtext('photic/' || ${lockName})`;
+}
+
+/** A condition that is true when no other connection holds the lock. It does not wait. */
+export function isLockFree(lockName: Expression<string>): Expression<boolean> {
+  return sql`pg_try_advisory_xact_lock(${getLockKey(lockName)})`;
+}
 
 /**
  * Waits for the lock `lockName` and runs `operation` on the connection that holds it.
@@ -11,7 +20,7 @@ export function withAdvisoryLock<Result>(
   lockName: string,
   operation: (connection: Database) => Promise<Result>,
 ): Promise<Result> {
-  const lockKey = sql`hashtext(${`photic/${lockName}`})`;
+  const lockKey = getLockKey(lockName);
   return database.connection().execute(async (connection) => {
     // With the default keepalive, the lock of a host that lost power is held for over two hours.
     await sql`set tcp_keepalives_idle = 60; set tcp_keepalives_interval = 10`.execute(connection);

@@ -1,6 +1,9 @@
 import type { DataDate } from "@core/dataDates";
 import type { DatedLayerId } from "@core/layers";
+import { isLockFree } from "./advisoryLock";
 import type { DailyRun, Database } from "./schema";
+
+const INTERRUPTION_ERROR = "The process ended or lost its database connection during the run";
 
 export function findDailyRun(
   database: Database,
@@ -27,6 +30,20 @@ export async function saveDailyRun(database: Database, run: DailyRun): Promise<v
         .doUpdateSet({ status, tileCount, error })
         .where("dailyRuns.status", "!=", "done"),
     )
+    .execute();
+}
+
+/**
+ * A run in progress holds its layer's lock, so a `running` run of an unlocked layer was interrupted.
+ * Sets those runs to `failed`, and resolves to them.
+ */
+export function failInterruptedRuns(database: Database): Promise<DailyRun[]> {
+  return database
+    .updateTable("dailyRuns")
+    .set({ status: "failed", error: INTERRUPTION_ERROR })
+    .where("status", "=", "running")
+    .where(({ ref }) => isLockFree(ref("layerId")))
+    .returningAll()
     .execute();
 }
 

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { failInterruptedRuns } from "@server/database/dailyRuns";
 import type { Database } from "@server/database/schema";
 import type { Logger } from "@server/logger";
 import type { Pipeline } from "@server/pipeline/pipeline";
@@ -30,14 +31,21 @@ export async function startWorker(dependencies: WorkerDependencies): Promise<Wor
 
   let isStopping = false;
 
+  async function runNextJob(): Promise<boolean> {
+    // The queue does not retry a job that was interrupted in its last attempt.
+    for (const { layerId, date } of await failInterruptedRuns(database)) {
+      logger.error({ layerId, date }, "Run interrupted");
+      await queue.enqueue({ type: "publishDay", layerId, date });
+    }
+    return queue.runNextJob((job) => handleJob({ database, pipeline, queue }, job));
+  }
+
   async function runJobs(): Promise<void> {
     while (!isStopping) {
-      const hasRunJob = await queue
-        .runNextJob((job) => handleJob({ database, pipeline, queue }, job))
-        .catch((error: unknown) => {
-          logger.error({ err: error }, "Job outcome not recorded; it is retried when it expires");
-          return false;
-        });
+      const hasRunJob = await runNextJob().catch((error: unknown) => {
+        logger.error({ err: error }, "Job outcome not recorded; it is retried when it expires");
+        return false;
+      });
       if (!hasRunJob) await sleep(POLL_INTERVAL_MS);
     }
   }

@@ -71,6 +71,15 @@ it("retries a failed job three times, within 2, 4 and 8 minutes", async () => {
   expect(retryCounts).toEqual([1, 1, 1, 0]);
 });
 
+it("retries the job of a killed worker within 30 minutes", async () => {
+  await queue.enqueue(FIRST_DAY);
+  await new Promise((onJobStart) => queue.runNextJob((job) => new Promise(() => onJobStart(job))));
+
+  await advanceQueueClock(databaseUrl, 30);
+
+  expect(await runDueJobs()).toEqual([FIRST_DAY]);
+});
+
 it("creates the queue when three workers start concurrently for the first time", async () => {
   await sql`drop schema pgboss cascade`.execute(database);
 

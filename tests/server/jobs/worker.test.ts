@@ -10,7 +10,6 @@ import { openProxiedDatabase } from "@tests/server/support/databaseProxy";
 import { getProviderEnvironment, startEntryProcess } from "@tests/server/support/entryProcess";
 import { startLoopbackProvider } from "@tests/server/support/loopbackProvider";
 import { FAULTS } from "@tests/server/support/loopbackProviderServer";
-import { advanceQueueClock } from "@tests/server/support/queueClock";
 import { storeRun } from "@tests/server/support/storedData";
 import { setUpTestDatabase, waitForLockContention } from "@tests/server/support/testDatabase";
 import { sql } from "kysely";
@@ -122,7 +121,7 @@ it("reads a day once when two workers hold a job for it", async () => {
   expect(provider.listRequests(FIRST_CHUNK)).toHaveLength(1);
 });
 
-it("publishes a day within 30 minutes of a database restart in mid-run", async () => {
+it("publishes a day after a database restart in mid-run", async () => {
   const proxy = await openProxiedDatabase(databaseUrl);
   provider.injectFault(FIRST_CHUNK, (response, body) => response.end(body, proxy.startOutage), 1);
   const worker = await startTestWorker(proxy);
@@ -130,12 +129,11 @@ it("publishes a day within 30 minutes of a database restart in mid-run", async (
   expect(await listTileCoordinates(database, MISSING_DAY, 0)).toEqual([]);
 
   proxy.endOutage();
-  await advanceQueueClock(databaseUrl, 30);
 
   await pollRunStatus().toBe("done");
 });
 
-it("publishes a day within 30 minutes of another worker's SIGKILL in mid-run", async () => {
+it("publishes a day after another worker's SIGKILL in mid-run, before its job expires", async () => {
   const proxy = await openProxiedDatabase(databaseUrl);
   await storeRun(database, MISSING_DAY.layerId, MISSING_DAY.date);
   const survivingWorker = await startTestWorker(proxy);
@@ -150,7 +148,6 @@ it("publishes a day within 30 minutes of another worker's SIGKILL in mid-run", a
   await killWorkerInMidRun();
   expect(await getRunStatus()).toBe("running");
   proxy.endOutage();
-  await advanceQueueClock(databaseUrl, 30);
 
   await pollRunStatus().toBe("done");
 });
