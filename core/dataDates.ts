@@ -19,6 +19,10 @@ export function addDays(date: DataDate, dayCount: number): DataDate {
   return dayjs.utc(date).add(dayCount, "day").format(DATA_DATE_FORMAT);
 }
 
+export function getUtcYesterday(): DataDate {
+  return addDays(getUtcDate(new Date()), -1);
+}
+
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: DataDate, endDate: DataDate): number {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");

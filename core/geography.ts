@@ -12,6 +12,8 @@ export type Position = z.infer<typeof positionSchema>;
 /** `west` is greater than `east` when the box crosses the antimeridian. */
 export type BoundingBox = readonly [west: number, south: number, east: number, north: number];
 
+export const WORLD_BOX: BoundingBox = [-180, -90, 180, 90];
+
 export const boundingBoxSchema: z.ZodType<BoundingBox, BoundingBox> = z
   .tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema])
   .refine(([, south, , north]) => south <= north, "south must not be greater than north")

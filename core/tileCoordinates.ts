@@ -30,6 +30,10 @@ export interface GridSize {
   rowCount: number;
 }
 
+export function formatTileCoordinates({ z, x, y }: TileCoordinates): string {
+  return `${z}/${x}/${y}`;
+}
+
 /** Returns the tiles that `extent` overlaps, and at least one. */
 export function getCoveringRange(z: number, grid: GridSize, extent: TileExtent): TileRange {
   const firstColumn = Math.floor(extent.left);

@@ -1,5 +1,5 @@
 import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
-import { addDays, getUtcDate, listDates, type DataDate } from "@core/dataDates";
+import { addDays, getUtcYesterday, listDates, type DataDate } from "@core/dataDates";
 import { DATED_LAYER_IDS, type DatedLayerId } from "@core/layers";
 import { MAX_AGE_DAYS } from "@core/valueTile";
 import type { DailyRun, Database } from "@server/database/schema";
@@ -57,7 +57,7 @@ export async function publishSampleData({
   database,
   sources,
   selection = FULL_SELECTION,
-  latestDate = addDays(getUtcDate(new Date()), -1),
+  latestDate = getUtcYesterday(),
   reportProgress = () => {},
 }: SampleDataOptions): Promise<DailyRun[]> {
   const pipeline = createPipeline({

@@ -1,10 +1,6 @@
+import { WORLD_BOX } from "@core/geography";
 import { getCellsPerDegree } from "@core/valueGrid";
-import {
-  getCellAxes,
-  WORLD_BOX,
-  type GridFactory,
-  type SourceGrid,
-} from "@server/sources/sourceGrid";
+import { getCellAxes, type GridFactory, type SourceGrid } from "@server/sources/sourceGrid";
 import type { GridLayerId, GridLayerSource, Sources } from "@server/sources/sources";
 import { once } from "es-toolkit";
 import { Piscina } from "piscina";

@@ -5,7 +5,7 @@ import {
   type HistoryDay,
   type PointSample,
 } from "@core/apiSchemas";
-import { addDays, getUtcDate, listDates, type DataDate } from "@core/dataDates";
+import { addDays, getUtcYesterday, listDates, type DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
 import { valueLayerIdSchema, type ValueLayerId } from "@core/layers";
 import { buildHistoryDay, buildPointSample, type PointCells } from "@core/pointSampler";
@@ -58,7 +58,7 @@ export async function queryPoint(
 /** Before the first run of either layer, the history ends yesterday. */
 async function listHistoryDates(database: Database): Promise<DataDate[]> {
   const { vis, sst } = await findLatestDates(database);
-  const lastDate = compact([vis, sst]).sort().at(-1) ?? addDays(getUtcDate(new Date()), -1);
+  const lastDate = compact([vis, sst]).sort().at(-1) ?? getUtcYesterday();
   return listDates(addDays(lastDate, 1 - HISTORY_DAY_COUNT), lastDate);
 }
 

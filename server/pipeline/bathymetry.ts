@@ -1,5 +1,6 @@
-import type { BoundingBox } from "@core/geography";
+import { WORLD_BOX, type BoundingBox } from "@core/geography";
 import {
+  formatTileCoordinates,
   getAncestorTile,
   listChildTiles,
   listTilesInRange,
@@ -8,7 +9,6 @@ import {
 import { getValueTileBounds, getValueTileRange } from "@core/valueGrid";
 import { withLayerLock } from "@server/database/layerLock";
 import { findTile, insertTiles, listTileCoordinates, type TileSet } from "@server/database/tiles";
-import { WORLD_BOX } from "@server/sources/sourceGrid";
 import { compact, differenceBy, isEqual, sortBy, uniqBy } from "es-toolkit";
 import type { PipelineContext } from "./pipelineContext";
 
@@ -18,10 +18,6 @@ const BLOCK_ZOOM = 2;
 const SECTION_ZOOM = 4;
 
 const BATHYMETRY_TILES: TileSet = { layerId: "bathy", date: null };
-
-function formatCoordinates({ z, x, y }: TileCoordinates): string {
-  return `${z}/${x}/${y}`;
-}
 
 function getBlock(section: TileCoordinates): TileCoordinates {
   return getAncestorTile(section, Math.min(BLOCK_ZOOM, section.z));
@@ -36,7 +32,7 @@ async function listMissingSections({ database, sources }: PipelineContext, box: 
   const zoom = Math.min(SECTION_ZOOM, sources.bathy.maxZoom);
   const sections = listTilesInRange(getValueTileRange(box, zoom));
   const storedSections = await listTileCoordinates(database, BATHYMETRY_TILES, zoom);
-  return differenceBy(sections, storedSections, formatCoordinates);
+  return differenceBy(sections, storedSections, formatTileCoordinates);
 }
 
 /** Builds each ancestor of `section` whose four children are stored. */
@@ -76,7 +72,7 @@ export async function listMissingBathymetryBlocks(
   box = WORLD_BOX,
 ): Promise<TileCoordinates[]> {
   const sections = await listMissingSections(context, box);
-  return sortBy(uniqBy(sections.map(getBlock), formatCoordinates), [getDegreesFromEquator]);
+  return sortBy(uniqBy(sections.map(getBlock), formatTileCoordinates), [getDegreesFromEquator]);
 }
 
 /** Imports the sections of `block` that intersect `box` and are not stored yet. */

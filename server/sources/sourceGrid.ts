@@ -1,7 +1,5 @@
-import type { BoundingBox } from "@core/geography";
+import { WORLD_BOX, type BoundingBox } from "@core/geography";
 import { getCellsPerDegree } from "@core/valueGrid";
-
-export const WORLD_BOX: BoundingBox = [-180, -90, 180, 90];
 
 /** Evenly spaced sample positions. For a grid of cells, these are the cell centres. */
 export interface GridAxis {

@@ -1,11 +1,11 @@
 import { addDays, type DataDate } from "@core/dataDates";
+import { WORLD_BOX } from "@core/geography";
 import { getMercatorTileRange } from "@core/mercatorGrid";
 import { listTilesInRange } from "@core/tileCoordinates";
 import { mapConcurrently } from "@server/concurrency";
 import { saveImageryProduct } from "@server/database/imagery";
 import type { Database, StoredTile } from "@server/database/schema";
 import type { ImagerySource } from "@server/sources/imagerySource";
-import { WORLD_BOX } from "@server/sources/sourceGrid";
 import { DayNotReleasedError } from "@server/sources/sources";
 
 /** A run stores the tiles up to this zoom. The HTTP server fetches the others on demand. */

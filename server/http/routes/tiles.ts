@@ -1,6 +1,6 @@
+import { WORLD_BOX } from "@core/geography";
 import { DATED_LAYER_IDS, type LayerId } from "@core/layers";
 import { getLayerTileRange, getTileContentType, type TileKey } from "@core/tileKey";
-import { WORLD_BOX } from "@server/sources/sourceGrid";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import type { RoutePlugin } from "../dependencies";

@@ -1,4 +1,5 @@
-import { getCellAxes, WORLD_BOX } from "@server/sources/sourceGrid";
+import { WORLD_BOX } from "@core/geography";
+import { getCellAxes } from "@server/sources/sourceGrid";
 import { sampleFields } from "@tests/server/support/grids";
 import { setUpTestPipeline } from "@tests/server/support/testPipeline";
 import { expect, it, vi } from "vitest";
