@@ -2,6 +2,7 @@
 import { parseArgs } from "node:util";
 import { ConfigError, loadEnvFile } from "@server/config";
 import { describeError } from "@server/describeError";
+import { waitForSignal } from "@server/shutdown";
 import { createProductionSources } from "@server/sources/productionSources";
 import { createChildProcesses } from "./childProcesses";
 import { ensureDatabase } from "./database";
@@ -10,8 +11,6 @@ import { createDevServer } from "./devServer";
 import { publishSampleData } from "./sampleData";
 import { SetupError } from "./setupError";
 import { createSampleSources } from "./sources/sampleSources";
-
-const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
 const children = createChildProcesses();
 
@@ -61,10 +60,7 @@ async function runDevSession(): Promise<void> {
   }
 }
 
-// The listeners stay registered: under npm, Ctrl-C arrives from the terminal and again from npm.
-const stopSignal = new Promise((resolve) => {
-  for (const signalName of STOP_SIGNALS) process.on(signalName, resolve);
-});
+const stopSignal = waitForSignal(["SIGINT", "SIGTERM", "SIGHUP"]);
 
 try {
   await Promise.race([runDevSession(), stopSignal]);

@@ -2,10 +2,10 @@
 import type { DataDate } from "@core/dataDates";
 import type { DatedLayerId } from "@core/layers";
 import { getValueTileBounds } from "@core/valueGrid";
+import { runCommand } from "./command";
 import { describeError } from "./describeError";
 import { INGEST_USAGE, parseIngestArguments, type IngestRequest } from "./ingestArguments";
 import { createPipeline, type Pipeline } from "./pipeline/pipeline";
-import { runCommand } from "./process";
 import { createProductionSources } from "./sources/productionSources";
 
 interface Step {

@@ -1,6 +1,7 @@
 // The entry point of `npm run server`.
+import { runCommand } from "./command";
 import { createServer } from "./http/server";
-import { runCommand, waitForShutdownSignal } from "./process";
+import { waitForShutdownSignal } from "./shutdown";
 import { createProductionSources } from "./sources/productionSources";
 
 await runCommand(async ({ config, logger, database }) => {

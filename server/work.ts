@@ -1,7 +1,8 @@
 // The entry point of `npm run worker`.
+import { runCommand } from "./command";
 import { startWorker } from "./jobs/worker";
 import { createPipeline } from "./pipeline/pipeline";
-import { runCommand, waitForShutdownSignal } from "./process";
+import { waitForShutdownSignal } from "./shutdown";
 import { createProductionSources } from "./sources/productionSources";
 
 await runCommand(async ({ config, logger, database }) => {
