@@ -8,8 +8,16 @@ import { createLogger } from "@server/logger";
 import { createPipeline, type Pipeline } from "@server/pipeline/pipeline";
 import type { Sources } from "@server/sources/sources";
 
-/** The newest day and those that are carried forward into it. */
-const RECENT_DAY_COUNT = MAX_AGE_DAYS + 1;
+/** An inclusive range of days before `latestDate`. */
+interface AgeRange {
+  minAgeDays: number;
+  maxAgeDays: number;
+}
+
+const NEWEST_DAY: AgeRange = { minAgeDays: 0, maxAgeDays: 0 };
+/** The days whose values can be carried forward into the newest day. */
+const RECENT_DAYS: AgeRange = { minAgeDays: 1, maxAgeDays: MAX_AGE_DAYS };
+const OLDER_DAYS: AgeRange = { minAgeDays: MAX_AGE_DAYS + 1, maxAgeDays: Infinity };
 
 /** These have no cloud gaps to fill from earlier days, so their newest day is published first. */
 const OTHER_LAYER_IDS = DATED_LAYER_IDS.filter((layerId) => layerId !== "vis");
@@ -69,11 +77,12 @@ export async function publishSampleData({
   });
   const runs: DailyRun[] = [];
 
-  /** `start` and `end` slice the layer's selected dates, which are oldest first. */
-  async function publishDays(layerIds: DatedLayerId[], start: number, end?: number) {
+  /** Publishes the selected days of each layer that lie in the range, oldest first. */
+  async function publishDays(layerIds: DatedLayerId[], { minAgeDays, maxAgeDays }: AgeRange) {
     for (const layerId of layerIds) {
-      const firstDate = addDays(latestDate, 1 - (selection.dayCounts[layerId] ?? 0));
-      for (const date of listDates(firstDate, latestDate).slice(start, end)) {
+      const dayCount = selection.dayCounts[layerId] ?? 0;
+      const firstDate = addDays(latestDate, -Math.min(maxAgeDays, dayCount - 1));
+      for (const date of listDates(firstDate, addDays(latestDate, -minAgeDays))) {
         const run = await pipeline.publishDay(layerId, date);
         if (run.status !== "done") reportProgress(`${layerId} ${date} ${run.status}: ${run.error}`);
         runs.push(run);
@@ -83,9 +92,10 @@ export async function publishSampleData({
   }
 
   async function publishVisibility() {
-    await publishDays(["vis"], -RECENT_DAY_COUNT);
-    reportProgress(`visibility is ready for the newest ${RECENT_DAY_COUNT} days`);
-    await publishDays(["vis"], 0, -RECENT_DAY_COUNT);
+    await publishDays(["vis"], RECENT_DAYS);
+    await publishDays(["vis"], NEWEST_DAY);
+    reportProgress(`visibility is ready for the newest ${MAX_AGE_DAYS + 1} days`);
+    await publishDays(["vis"], OLDER_DAYS);
     reportProgress("visibility is ready for the older days");
   }
 
@@ -94,14 +104,14 @@ export async function publishSampleData({
       await importBathymetry(pipeline);
       reportProgress("bathymetry is ready");
     }
-    await publishDays(OTHER_LAYER_IDS, -1);
+    await publishDays(OTHER_LAYER_IDS, NEWEST_DAY);
     reportProgress("the other layers are ready for the newest day");
     if (selection.hasClimatology) {
       await buildClimatology(pipeline);
       reportProgress("the climatology is ready");
     }
-    await publishDays(OTHER_LAYER_IDS, -RECENT_DAY_COUNT, -1);
-    await publishDays(OTHER_LAYER_IDS, 0, -RECENT_DAY_COUNT);
+    await publishDays(OTHER_LAYER_IDS, RECENT_DAYS);
+    await publishDays(OTHER_LAYER_IDS, OLDER_DAYS);
     reportProgress("the other layers are ready for the older days");
   }
 
