@@ -107,10 +107,14 @@ function isOnLand(landTiles: LandTile[], position: Position): boolean {
 }
 
 /**
- * Returns a test that passes if `target` is in water and the straight line to it crosses no
+ * Returns a predicate that is true if `target` is in water and the straight line to it crosses no
  * coastline after its first `ignoredFraction`. `landTiles` must cover `box`, and `box` the line.
  */
-export function createOpenWaterTest(origin: Position, box: BoundingBox, landTiles: LandTile[]) {
+export function createOpenWaterPredicate(
+  origin: Position,
+  box: BoundingBox,
+  landTiles: LandTile[],
+) {
   const sectors = groupEdgesBySector(landTiles.flatMap((tile) => listEdges(tile, origin, box)));
   const isOriginOnLand = isOnLand(landTiles, origin);
 

@@ -1,7 +1,7 @@
 // The search behind "Clearest nearby". docs/visibility.md states its rules.
 import { getDistance, getRhumbLineBearing } from "geolib";
 import { expandBoundingBox, getLongitudeSpan, type BoundingBox, type Position } from "./geography";
-import { createOpenWaterTest, type LandTile } from "./nearbyCoastline";
+import { createOpenWaterPredicate, type LandTile } from "./nearbyCoastline";
 import { roundToDecimals } from "./numbers";
 import { sampleCell, type CellSample } from "./pointSampler";
 import type { TileCoordinates } from "./tileCoordinates";
@@ -95,7 +95,7 @@ function listCandidates(search: NearbySearch, box: BoundingBox): Candidate[] {
 /** Returns null when no reachable cell is clearer than the origin by `MIN_IMPROVEMENT_M`. */
 export function findClearestNearby(search: NearbySearch): NearbyCell | null {
   const box = getSearchBox(search.origin);
-  const hasOpenWater = createOpenWaterTest(search.origin, box, search.landTiles);
+  const hasOpenWater = createOpenWaterPredicate(search.origin, box, search.landTiles);
   const isReachable = ({ position, distanceM }: Candidate) =>
     hasOpenWater(position, IGNORED_SHORE_DISTANCE_M / distanceM);
 

@@ -20,6 +20,7 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
+/** Reads `.env` without loading it, so that its other variables do not reach the tests. */
 function getServerUrl(): string {
   const fileVariables: NodeJS.Dict<string> = existsSync(ENV_FILE_URL)
     ? { ...parseEnv(readFileSync(ENV_FILE_URL, "utf8")) }

@@ -2,7 +2,7 @@
 import { join } from "node:path";
 import sharp from "sharp";
 import { PROJECT_DIRECTORY } from "./assets/assetPaths";
-import { createSvg, drawMark, WATER } from "./icons/artwork";
+import { createSvg, drawMark, BACKGROUND_SVG } from "./icons/artwork";
 
 const MARK_WIDTH_FRACTION = 0.7;
 
@@ -11,8 +11,8 @@ const ADAPTIVE_MARK_WIDTH_FRACTION = (MARK_WIDTH_FRACTION * 72) / 108;
 
 const ICONS = [
   // The App Store rejects an icon that has an alpha channel.
-  { fileName: "icon.png", content: WATER + drawMark(MARK_WIDTH_FRACTION), isOpaque: true },
-  { fileName: "adaptive-background.png", content: WATER, isOpaque: true },
+  { fileName: "icon.png", content: BACKGROUND_SVG + drawMark(MARK_WIDTH_FRACTION), isOpaque: true },
+  { fileName: "adaptive-background.png", content: BACKGROUND_SVG, isOpaque: true },
   { fileName: "adaptive-foreground.png", content: drawMark(ADAPTIVE_MARK_WIDTH_FRACTION) },
   {
     fileName: "adaptive-monochrome.png",

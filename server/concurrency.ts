@@ -11,14 +11,14 @@ export async function mapConcurrently<Item, Result>(
   mapItem: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
   const limit = pLimit(concurrency);
-  const failure = new AbortController();
+  const controller = new AbortController();
   const calls = items.map((item) =>
     limit(async () => {
-      failure.signal.throwIfAborted();
+      controller.signal.throwIfAborted();
       try {
         return await mapItem(item);
       } catch (error) {
-        failure.abort(error);
+        controller.abort(error);
         throw error;
       }
     }),

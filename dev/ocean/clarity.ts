@@ -26,7 +26,7 @@ const DAYS_PER_MONTH = 30;
 // An inverse power law through Secchi depths of 30 m at 0.07 mg/m³ and 8 m at 1.2 mg/m³.
 const CHLOROPHYLL_AT_ONE_METRE_MG_M3 = 105;
 const CHLOROPHYLL_EXPONENT = -2.15;
-/** In the murkiest water, sediment and not plankton limits the Secchi depth. */
+/** In the most turbid water, sediment and not plankton limits the Secchi depth. */
 const MAX_CHLOROPHYLL_MG_M3 = 25;
 
 /** Returns the factor on mean attenuation from the season and from `getNoise`. */

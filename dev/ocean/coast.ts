@@ -32,7 +32,7 @@ export function buildShoreMask(landMask: LandMask): LandMask {
   return shoreMask;
 }
 
-/** Returns the share of land among the four cells that meet at each node. */
+/** Returns the fraction of land among the four cells that meet at each node. */
 export function buildLandFraction(landMask: LandMask): Raster {
   const raster = createRaster(FINE_NODES_PER_DEGREE);
   const cellsPerNode = CELLS_PER_DEGREE / FINE_NODES_PER_DEGREE;

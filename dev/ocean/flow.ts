@@ -43,7 +43,7 @@ export function buildEddyStrength(terrain: Terrain, circulation: MeanCirculation
   );
   const regionalSpeedMs = blurRaster(meanSpeedMs, 2);
   const strength = rasterizeField(2, (lat, lon) => {
-    const deepWaterWeight = getSmoothStep(sampleRaster(terrain.rootDepth, lat, lon), 10, 55);
+    const deepWaterWeight = getSmoothStep(sampleRaster(terrain.sqrtDepth, lat, lon), 10, 55);
     const currentGain = EDDY_STRENGTH_PER_CURRENT_MS * sampleRaster(regionalSpeedMs, lat, lon);
     return SHELF_EDDY_STRENGTH + deepWaterWeight * (1 - SHELF_EDDY_STRENGTH + currentGain);
   });

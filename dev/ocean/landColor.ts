@@ -27,8 +27,8 @@ export function createLandColorField({ noise, terrain }: Ocean, epochDay: number
 
   return (lat, lon) => {
     const texture = getTexture(lat, lon);
-    const rootHeight = -sampleRaster(terrain.rootDepth, lat, lon);
-    const highlandWeight = getSmoothStep(rootHeight, 15, 70);
+    const sqrtHeight = -sampleRaster(terrain.sqrtDepth, lat, lon);
+    const highlandWeight = getSmoothStep(sqrtHeight, 15, 70);
     const dryness =
       0.12 + sampleRaster(terrain.aridity, lat, lon) + 0.25 * highlandWeight + texture;
     const vegetation = interpolateColor(
@@ -42,12 +42,12 @@ export function createLandColorField({ noise, terrain }: Ocean, epochDay: number
     const snowWeight = getSmoothStep(snowLat, MEAN_SNOW_LINE_LAT - 6, MEAN_SNOW_LINE_LAT + 2);
 
     // The sun is in the north-west, as on the chart's hillshade.
-    const sunwardRootHeight = -sampleRaster(
-      terrain.rootDepth,
+    const sunwardSqrtHeight = -sampleRaster(
+      terrain.sqrtDepth,
       lat + SHADOW_OFFSET_DEG,
       lon - SHADOW_OFFSET_DEG,
     );
-    const shadowWeight = 0.4 * getSmoothStep(sunwardRootHeight - rootHeight, -2, 6);
+    const shadowWeight = 0.4 * getSmoothStep(sunwardSqrtHeight - sqrtHeight, -2, 6);
     return interpolateColor(
       interpolateColor(ground, SNOW_COLOR, snowWeight),
       SHADOW_COLOR,

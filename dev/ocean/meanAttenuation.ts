@@ -28,7 +28,7 @@ const PLUME_DECAY = 3.2;
 
 /** Waves stir up the seabed half as much at this depth as at the shore. */
 const RESUSPENSION_DEPTH_M = 25;
-const SHELF_EDGE_ROOT_DEPTH = 26;
+const SHELF_EDGE_SQRT_DEPTH = 26;
 const SAND_ATTENUATION = 0.027;
 const MUDDY_SHELF_ATTENUATION = 0.12;
 const MUDDY_SHORE_ATTENUATION = 0.3;
@@ -75,7 +75,7 @@ function buildOffshoreRasters(): Omit<MeanAttenuation, "coastal"> {
   return { offshore, seasonalCosine, seasonalSine };
 }
 
-function buildShelfAttenuation({ landFraction, rootDepth, aridity }: Terrain): Raster {
+function buildShelfAttenuation({ landFraction, sqrtDepth, aridity }: Terrain): Raster {
   const nearbyLand = blurRaster(blurRaster(landFraction, 1), 1);
   const coarseLand = rasterizeField(COARSE_NODES_PER_DEGREE, (lat, lon) =>
     sampleRaster(nearbyLand, lat, lon),
@@ -83,7 +83,7 @@ function buildShelfAttenuation({ landFraction, rootDepth, aridity }: Terrain): R
   const regionalLand = blurRaster(blurRaster(coarseLand, 2), 3);
   const regionalRelief = blurRaster(
     rasterizeField(COARSE_NODES_PER_DEGREE, (lat, lon) =>
-      Math.abs(sampleRaster(rootDepth, lat, lon)),
+      Math.abs(sampleRaster(sqrtDepth, lat, lon)),
     ),
     1,
   );
@@ -97,12 +97,12 @@ function buildShelfAttenuation({ landFraction, rootDepth, aridity }: Terrain): R
   );
   return rasterizeField(FINE_NODES_PER_DEGREE, (lat, lon, index) => {
     // Where ETOPO5 has a mountain in the basemap's water, the coast is steep and the water deep.
-    const nodeRootDepth = Math.abs(rootDepth.values[index]);
-    const shelfWeight = getSmoothStep(nodeRootDepth, SHELF_EDGE_ROOT_DEPTH, 0);
+    const nodeSqrtDepth = Math.abs(sqrtDepth.values[index]);
+    const shelfWeight = getSmoothStep(nodeSqrtDepth, SHELF_EDGE_SQRT_DEPTH, 0);
     const runoff = RUNOFF_ATTENUATION * nearbyLand.values[index];
     if (shelfWeight === 0) return runoff;
 
-    const resuspension = shelfWeight / (1 + (nodeRootDepth * nodeRootDepth) / RESUSPENSION_DEPTH_M);
+    const resuspension = shelfWeight / (1 + (nodeSqrtDepth * nodeSqrtDepth) / RESUSPENSION_DEPTH_M);
     const mud = MUDDY_SHELF_ATTENUATION + MUDDY_SHORE_ATTENUATION * nearbyLand.values[index];
     return runoff + resuspension * (SAND_ATTENUATION + mud * sampleRaster(mudFraction, lat, lon));
   });

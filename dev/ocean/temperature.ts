@@ -15,11 +15,11 @@ const SEASONAL_AMPLITUDE_C = [
 const NORTHERN_WARMEST_MONTH = 8.3;
 const FREEZING_POINT_C = -1.8;
 
-/** Shallow water follows the seasons more strongly, by this share of the amplitude. */
+/** Shallow water follows the seasons more strongly, by this fraction of the amplitude. */
 const SHELF_SEASONAL_GAIN = 0.8;
 
-/** Eddies carry off this share of the heat of a current. The rest stays in its core. */
-const STIRRED_ANOMALY_SHARE = 0.3;
+/** Eddies carry off this fraction of the heat of a current. The rest stays in its core. */
+const STIRRED_ANOMALY_FRACTION = 0.3;
 
 const ANOMALY_OCTAVES_C: NoiseOctave[] = [
   { repeatCount: 1, amplitude: 0.9, driftDegPerDay: [1.4, -0.2] },
@@ -39,7 +39,7 @@ export function createTemperatureField(ocean: Ocean, epochDay: number): Field {
     (lat, lon) =>
       sampleLatitudeProfile(ZONAL_MEAN_C, lat) +
       getSeasonalC(lat) +
-      STIRRED_ANOMALY_SHARE * sampleRaster(circulation.temperatureAnomalyC, lat, lon) +
+      STIRRED_ANOMALY_FRACTION * sampleRaster(circulation.temperatureAnomalyC, lat, lon) +
       getAnomalyC(lat, lon),
   );
   const eddies = buildEddies(ocean, epochDay);
@@ -47,9 +47,9 @@ export function createTemperatureField(ocean: Ocean, epochDay: number): Field {
   const getOffshoreC = stirField((lat, lon) => sampleRaster(offshoreC, lat, lon));
   const getCurrentAnomalyC = createMeanderingField(circulation.temperatureAnomalyC, eddies);
   return (lat, lon) => {
-    const shelfWeight = getSmoothStep(sampleRaster(terrain.rootDepth, lat, lon), 12, 0);
+    const shelfWeight = getSmoothStep(sampleRaster(terrain.sqrtDepth, lat, lon), 12, 0);
     const shelfC = SHELF_SEASONAL_GAIN * shelfWeight * getSeasonalC(lat);
-    const currentC = (1 - STIRRED_ANOMALY_SHARE) * getCurrentAnomalyC(lat, lon);
+    const currentC = (1 - STIRRED_ANOMALY_FRACTION) * getCurrentAnomalyC(lat, lon);
     return Math.max(getOffshoreC(lat, lon) + currentC + shelfC, FREEZING_POINT_C);
   };
 }

@@ -17,11 +17,11 @@ import {
 // The encoding of this file is described in data/README.md.
 const ETOPO_PATH = join(import.meta.dirname, "data/etopo5.png");
 const SEA_LEVEL_CODE = 1000;
-const CODES_PER_ROOT_METRE = 5;
+const CODES_PER_SQRT_METRE = 5;
 const SMOOTHING_WEIGHT = 0.65;
 
 /** ETOPO5 has land in many bays of the basemap. They get this square root of a depth in metres. */
-const MIN_ROOT_DEPTH = 1.6;
+const MIN_SQRT_DEPTH = 1.6;
 
 /** Abyssal plains are almost smooth, and slopes are cut by gullies. */
 const PLAIN_ROUGHNESS = 0.014;
@@ -34,10 +34,10 @@ export interface Terrain {
   aridity: Raster;
   landFraction: Raster;
   /** The square root of the depth in metres, negated on land. It interpolates shelves well. */
-  rootDepth: Raster;
+  sqrtDepth: Raster;
 }
 
-async function loadRootDepth(): Promise<Raster> {
+async function loadSqrtDepth(): Promise<Raster> {
   const bytes = await sharp(ETOPO_PATH).toColourspace("grey16").raw({ depth: "ushort" }).toBuffer();
   const codes = new Uint16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
   const raster = createRaster(FINE_NODES_PER_DEGREE);
@@ -47,7 +47,7 @@ async function loadRootDepth(): Promise<Raster> {
     for (let column = 0; column < columnCount; column += 1) {
       // The image starts at the prime meridian.
       const code = codes[row * imageWidth + ((column + imageWidth / 2) % imageWidth)];
-      values[row * columnCount + column] = (SEA_LEVEL_CODE - code) / CODES_PER_ROOT_METRE;
+      values[row * columnCount + column] = (SEA_LEVEL_CODE - code) / CODES_PER_SQRT_METRE;
     }
   }
   // ETOPO5 has single-cell spikes, and terraces from the contour maps that it was digitised from.
@@ -65,7 +65,7 @@ export async function loadTerrain(): Promise<Terrain> {
     shoreMask: buildShoreMask(landMask),
     aridity: buildAridity(),
     landFraction: buildLandFraction(landMask),
-    rootDepth: await loadRootDepth(),
+    sqrtDepth: await loadSqrtDepth(),
   };
 }
 
@@ -73,17 +73,17 @@ export async function loadTerrain(): Promise<Terrain> {
 export function createDepthField(terrain: Terrain, noise: NoiseTextures): Field {
   const getRelief = createNoiseField(noise.fractal, [{ repeatCount: 23, amplitude: 1 }]);
   return (lat, lon) => {
-    const meanRootDepth = sampleRaster(terrain.rootDepth, lat, lon);
+    const meanSqrtDepth = sampleRaster(terrain.sqrtDepth, lat, lon);
     const slope =
-      Math.abs(sampleRaster(terrain.rootDepth, lat + SLOPE_STEP_DEG, lon) - meanRootDepth) +
-      Math.abs(sampleRaster(terrain.rootDepth, lat, lon + SLOPE_STEP_DEG) - meanRootDepth);
-    const roughness = PLAIN_ROUGHNESS * meanRootDepth + SLOPE_ROUGHNESS * slope;
+      Math.abs(sampleRaster(terrain.sqrtDepth, lat + SLOPE_STEP_DEG, lon) - meanSqrtDepth) +
+      Math.abs(sampleRaster(terrain.sqrtDepth, lat, lon + SLOPE_STEP_DEG) - meanSqrtDepth);
+    const roughness = PLAIN_ROUGHNESS * meanSqrtDepth + SLOPE_ROUGHNESS * slope;
     const waterFraction = 1 - sampleRaster(terrain.landFraction, lat, lon);
     const shoaling = waterFraction * waterFraction * waterFraction;
-    const rootDepth = Math.max(
-      (meanRootDepth + roughness * getRelief(lat, lon)) * shoaling,
-      MIN_ROOT_DEPTH,
+    const sqrtDepth = Math.max(
+      (meanSqrtDepth + roughness * getRelief(lat, lon)) * shoaling,
+      MIN_SQRT_DEPTH,
     );
-    return rootDepth * rootDepth;
+    return sqrtDepth * sqrtDepth;
   };
 }

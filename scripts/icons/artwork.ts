@@ -18,7 +18,7 @@ const RAY_GRADIENT = `
     <stop offset="1" stop-color="#2490E0" stop-opacity="0.55"/>
   </linearGradient>`;
 
-export const WATER = `
+export const BACKGROUND_SVG = `
   <linearGradient id="water" x2="0" y2="1">
     <stop offset="0" stop-color="#0F62B8"/>
     <stop offset="1" stop-color="#071747"/>

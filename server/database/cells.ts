@@ -30,6 +30,7 @@ function listPayloadOffsets({ layerId, cellIndex }: CellRequest): number[] {
   return planes.map(({ byteOffset }) => byteOffset + cellIndex);
 }
 
+/** Resolves to the gzip header of each tile, which holds its block index. */
 function readHeaders(database: Database, requests: CellRequest[]): Promise<(Buffer | null)[]> {
   const ranges = requests.map(({ layerId, tileSet, tile }) => {
     const length = getHeaderLength(SCRATCH_TILES[layerId].payload.length);

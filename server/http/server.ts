@@ -30,7 +30,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const { config, logger } = dependencies;
   // Fastify's own logger stays off, because its messages contain request URLs.
   const server = fastify({
-    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    trustProxy: config.trustedProxies.length > 0 ? config.trustedProxies : false,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
   server.setValidatorCompiler(validatorCompiler);

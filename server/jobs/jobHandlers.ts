@@ -36,7 +36,7 @@ async function enqueueMissingData(context: JobContext): Promise<void> {
 }
 
 /** A failed run rejects, so that the queue retries it. A pending one waits for the schedule. */
-async function publishDay(
+async function runPublishDayJob(
   { database, pipeline }: JobContext,
   layerId: DatedLayerId,
   date: DataDate,
@@ -51,7 +51,7 @@ export function handleJob(context: JobContext, job: Job): Promise<void> {
     case "enqueueMissingData":
       return enqueueMissingData(context);
     case "publishDay":
-      return publishDay(context, job.layerId, job.date);
+      return runPublishDayJob(context, job.layerId, job.date);
     case "importBathymetryBlock":
       return context.pipeline.importBathymetryBlock(job.block);
     case "buildClimatologyMonth":

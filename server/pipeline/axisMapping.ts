@@ -52,10 +52,10 @@ export function mapLatitudeAxis(target: GridAxis, source: GridAxis): AxisMapping
 
 /** Longitudes that differ by 360° are the same, so either axis may start anywhere. */
 export function mapLongitudeAxis(target: GridAxis, source: GridAxis): AxisMapping {
-  const samplesPerTurn = 360 / source.stepDegrees;
+  const samplesPerPeriod = 360 / source.stepDegrees;
   const positions = listSourcePositions(target, source).map(
-    (position) => wrapToModulus(position + 0.5, samplesPerTurn) - 0.5,
+    (position) => wrapToModulus(position + 0.5, samplesPerPeriod) - 0.5,
   );
-  const isPeriodic = source.sampleCount === Math.round(samplesPerTurn);
+  const isPeriodic = source.sampleCount === Math.round(samplesPerPeriod);
   return mapPositions(positions, source.sampleCount, isPeriodic);
 }

@@ -40,6 +40,7 @@ async function storeAncestors(context: PipelineContext, section: TileCoordinates
   const { database, tileBuilder } = context;
   for (let zoom = section.z - 1; zoom >= 0; zoom--) {
     const ancestor = getAncestorTile(section, zoom);
+    // A transaction has one connection, so its queries run in sequence.
     const children = [];
     for (const child of listChildTiles(ancestor)) {
       children.push(await findTile(database, BATHYMETRY_TILES, child));

@@ -7,7 +7,7 @@ import type { PipelineContext } from "./pipelineContext";
 
 const MAX_YEAR_COUNT = 5;
 
-/** A month is stored in one transaction with a row for every tile, so one row stands for all. */
+/** A month is stored in one transaction with a row for every tile, so one row implies the rest. */
 async function isMonthStored({ database, sources }: PipelineContext, month: number) {
   const firstTile = { z: sources.climatology.maxZoom, x: 0, y: 0 };
   return (await findTile(database, { climatologyMonth: month }, firstTile)) !== undefined;

@@ -41,6 +41,7 @@ function decompressTile(body: TileBody): ValueTile | null {
   return body && parseValueTile(gunzipSync(body));
 }
 
+/** `Buffer.equals` compares natively, which avoids a loop over the cells. */
 function isEmptyTile({ bands: [band] }: ValueTile): boolean {
   return ZERO_PLANE.equals(band.lowBytes) && ZERO_PLANE.equals(band.highBytes);
 }

@@ -2,7 +2,7 @@ import { assert, integer, property } from "fast-check";
 import { range } from "es-toolkit";
 import { expect, it } from "vitest";
 import { unprojectLatitude, unprojectLongitude } from "@core/mercatorGrid";
-import { createOpenWaterTest } from "@core/nearbyCoastline";
+import { createOpenWaterPredicate } from "@core/nearbyCoastline";
 import { getSearchBox } from "@core/nearbySearch";
 
 const TILE = { z: 7, x: 64, y: 64 };
@@ -33,7 +33,7 @@ it("blocks exactly the directions that an island covers, wherever it lies", () =
         [20, 0.04],
         [0, 0.03],
       ].map(([offsetDeg, radius]) => getTilePoint(islandDeg + offsetDeg, radius));
-      const hasOpenWater = createOpenWaterTest(origin, getSearchBox(origin), [
+      const hasOpenWater = createOpenWaterPredicate(origin, getSearchBox(origin), [
         { ...TILE, rings: [ring] },
       ]);
 

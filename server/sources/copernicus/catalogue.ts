@@ -31,6 +31,7 @@ export function selectVersion(versions: DatasetVersion[], now: Date): DatasetVer
     const isRetired = properties.admp_retired_date && properties.admp_retired_date <= now;
     return !properties.admp_in_preparation && !isRetired;
   });
+  // In order of preference: released, without a retirement date, newest, the default part.
   return sortBy(versionsInService, [
     ({ properties }) => Number((properties.admp_released_date ?? now) > now),
     ({ properties }) => Number(Boolean(properties.admp_retired_date)),

@@ -5,6 +5,7 @@ import { z } from "zod";
 
 dayjs.extend(utc);
 
+/** `new Date` would read a timestamp without an offset as local time. */
 const optionalTimestampSchema = z
   .string()
   .transform((text) => dayjs.utc(text).toDate())

@@ -67,7 +67,7 @@ describe("visibility", () => {
     expect(getMeanInBox(secchiGrid, BENGUELA_UPWELLING)).toBeLessThan(12);
   });
 
-  it("is murky at a river mouth", () => {
+  it("is turbid at a river mouth", () => {
     expect(getMeanInBox(secchiGrid, AMAZON_MOUTH)).toBeLessThan(4);
   });
 
