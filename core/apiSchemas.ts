@@ -7,7 +7,7 @@ import { layerIdSchema } from "./layers";
 export const HISTORY_DAY_COUNT = 30;
 export const MONTH_COUNT = 12;
 
-export const layerSchema = z.object({
+const layerSchema = z.object({
   id: layerIdSchema,
   name: z.string(),
   unit: z.string(),
@@ -25,8 +25,7 @@ export type Layer = z.infer<typeof layerSchema>;
 
 export const layerListSchema = z.array(layerSchema);
 
-export const visibilityQualitySchema = z.enum(["satellite", "dilated", "none"]);
-export type VisibilityQuality = z.infer<typeof visibilityQualitySchema>;
+const visibilityQualitySchema = z.enum(["satellite", "dilated", "none"]);
 
 const observationSchema = z.object({
   date: dataDateSchema,
@@ -55,7 +54,7 @@ export const pointSampleSchema = positionSchema.extend({
 });
 export type PointSample = z.infer<typeof pointSampleSchema>;
 
-export const historyDaySchema = z.object({
+const historyDaySchema = z.object({
   date: dataDateSchema,
   visM: z.number().nullable(),
   visQuality: visibilityQualitySchema,
@@ -65,7 +64,7 @@ export type HistoryDay = z.infer<typeof historyDaySchema>;
 
 export const siteHistorySchema = z.array(historyDaySchema).length(HISTORY_DAY_COUNT);
 
-export const climatologyMonthSchema = z.object({
+const climatologyMonthSchema = z.object({
   month: z.int().min(1).max(MONTH_COUNT),
   visM: z.number().nullable(),
 });

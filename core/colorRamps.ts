@@ -5,7 +5,7 @@ export const legendStopSchema = z.object({
   value: z.number(),
   color: z.string().regex(/^#[0-9A-F]{6}$/i),
 });
-export type LegendStop = z.infer<typeof legendStopSchema>;
+type LegendStop = z.infer<typeof legendStopSchema>;
 
 export type RgbColor = [red: number, green: number, blue: number];
 

@@ -14,7 +14,7 @@ export const valueLayerIdSchema = layerIdSchema.exclude(["truecolor"]);
 export type ValueLayerId = z.infer<typeof valueLayerIdSchema>;
 export const VALUE_LAYER_IDS = valueLayerIdSchema.options;
 
-export interface LayerDefinition {
+interface LayerDefinition {
   name: string;
   unit: string;
   premium: boolean;

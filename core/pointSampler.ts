@@ -19,7 +19,7 @@ export interface CellSample {
 }
 
 /** A cell of the tile that was published for `tileDate`. `cell` is null when it has no data. */
-export interface DatedCell {
+interface DatedCell {
   tileDate: DataDate;
   cell: CellSample | null;
 }

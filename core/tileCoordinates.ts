@@ -18,7 +18,7 @@ export interface TileRange {
 }
 
 /** A rectangle in fractional tile units. `right` may exceed the grid's column count. */
-export interface TileExtent {
+interface TileExtent {
   left: number;
   top: number;
   right: number;

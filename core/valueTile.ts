@@ -2,7 +2,7 @@
 import { gunzipSync } from "fflate";
 import { TILE_CELL_COUNT } from "./valueGrid";
 
-export const VALUE_TILE_FORMAT_VERSION = 1;
+const VALUE_TILE_FORMAT_VERSION = 1;
 export const MAX_AGE_DAYS = 5;
 
 const SIGNATURE = [0x50, 0x48, 0x56, 0x54]; // "PHVT"

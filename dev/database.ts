@@ -14,7 +14,7 @@ const MAINTENANCE_DATABASE_NAME = "postgres";
 const INVALID_AUTHORIZATION_ERROR_CLASS = "28";
 const INSUFFICIENT_PRIVILEGE_ERROR_CODE = "42501";
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   /** Drops the database and terminates its open connections. */
   drop(): Promise<void>;

@@ -26,7 +26,7 @@ export interface DatasetVersion {
 }
 
 /** Returns the version to read at `now`, or undefined when none is in service. */
-export function selectVersion(versions: DatasetVersion[], now: Date): DatasetVersion | undefined {
+function selectVersion(versions: DatasetVersion[], now: Date): DatasetVersion | undefined {
   const versionsInService = versions.filter(({ properties }) => {
     const isRetired = properties.admp_retired_date && properties.admp_retired_date <= now;
     return !properties.admp_in_preparation && !isRetired;

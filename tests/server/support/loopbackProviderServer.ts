@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 
 /** Answers a request in place of the stored `body`. */
-export type Fault = (response: ServerResponse, body: Buffer) => void;
+type Fault = (response: ServerResponse, body: Buffer) => void;
 
 export function createStatusFault(status: number): Fault {
   return (response) => response.writeHead(status, { "content-type": "text/html" }).end("<html>");
