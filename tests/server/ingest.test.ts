@@ -1,23 +1,19 @@
 import { DATASETS } from "@server/sources/copernicus/datasets";
+import { getProviderEnvironment } from "@tests/server/support/entryProcess";
 import { setUpLoopbackProvider } from "@tests/server/support/loopbackProviderSetup";
 import { setUpTestDatabase } from "@tests/server/support/testDatabase";
-import { execa } from "execa";
+import { execaNode } from "execa";
 import { expect, it } from "vitest";
 
 const { databaseUrl } = await setUpTestDatabase();
 const provider = await setUpLoopbackProvider();
 
 function runIngest(commandLine: string) {
-  const env = {
-    DATABASE_URL: databaseUrl,
-    COPERNICUS_CONFIG_URL: provider.config.copernicusConfigUrl,
-    ETOPO_BASE_URL: provider.config.etopoBaseUrl,
-    GIBS_BASE_URL: provider.config.gibsBaseUrl,
-  };
-  return execa({
-    env,
+  return execaNode("server/ingest.ts", commandLine.split(" "), {
+    nodeOptions: ["--import", "tsx"],
+    env: { ...getProviderEnvironment(provider.origin), DATABASE_URL: databaseUrl },
     reject: false,
-  })`node --import tsx server/ingest.ts ${commandLine.split(" ")}`;
+  });
 }
 
 it("reports its progress and exits with code 0", async () => {

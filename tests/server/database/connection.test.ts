@@ -1,7 +1,7 @@
 import { createTemporaryDatabase } from "@dev/database";
 import { openDatabase } from "@server/database/connection";
 import { listLastRuns } from "@server/database/dailyRuns";
-import { silentLogger } from "@tests/server/support/testDatabase";
+import { silentLogger } from "@tests/server/support/loggers";
 import { expect, it, onTestFinished } from "vitest";
 
 it("migrates an empty database when three processes start concurrently", async () => {

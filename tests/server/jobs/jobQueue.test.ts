@@ -1,7 +1,8 @@
 import type { Job } from "@server/jobs/job";
 import { openJobQueue } from "@server/jobs/jobQueue";
+import { silentLogger } from "@tests/server/support/loggers";
 import { advanceQueueClock } from "@tests/server/support/queueClock";
-import { setUpTestDatabase, silentLogger } from "@tests/server/support/testDatabase";
+import { setUpTestDatabase } from "@tests/server/support/testDatabase";
 import { sql } from "kysely";
 import { afterAll, beforeEach, expect, it } from "vitest";
 

@@ -3,21 +3,20 @@ import { DATED_LAYER_IDS } from "@core/layers";
 import { findDailyRun } from "@server/database/dailyRuns";
 import { listTileCoordinates } from "@server/database/tiles";
 import { startWorker } from "@server/jobs/worker";
-import { createLogger } from "@server/logger";
 import { createPipeline } from "@server/pipeline/pipeline";
 import { DATASETS } from "@server/sources/copernicus/datasets";
 import { openProxiedDatabase } from "@tests/server/support/databaseProxy";
 import { getProviderEnvironment, startEntryProcess } from "@tests/server/support/entryProcess";
-import { startLoopbackProvider } from "@tests/server/support/loopbackProvider";
+import { createRecordingLogger } from "@tests/server/support/loggers";
 import { FAULTS } from "@tests/server/support/loopbackProviderServer";
+import { setUpLoopbackProvider } from "@tests/server/support/loopbackProviderSetup";
 import { storeRun } from "@tests/server/support/storedData";
 import { setUpTestDatabase, waitForLockContention } from "@tests/server/support/testDatabase";
 import { sql } from "kysely";
-import { afterAll, beforeEach, expect, it, onTestFinished, vi } from "vitest";
+import { beforeEach, expect, it, onTestFinished, vi } from "vitest";
 
 const { database, databaseUrl } = await setUpTestDatabase();
-const provider = await startLoopbackProvider();
-afterAll(() => provider.close());
+const provider = await setUpLoopbackProvider();
 
 const TODAY = getUtcDate(new Date());
 const MISSING_DAY = { layerId: "vis", date: addDays(TODAY, -1) } as const;
@@ -33,13 +32,11 @@ beforeEach(async () => {
     .map((day) => ({ ...day, status: "done" as const, tileCount: 0 }));
   await database.insertInto("dailyRuns").values(runs).execute();
 
-  provider.reset();
   await provider.putDataset(DATASETS.secchi, { [MISSING_DAY.date]: [() => 10] });
 });
 
 async function startTestWorker(connection = { database, databaseUrl }, pipelineOverrides = {}) {
-  const logLines: string[] = [];
-  const logger = createLogger("info", { write: (line) => logLines.push(line) });
+  const { logger, logLines } = createRecordingLogger();
   const sources = provider.createSources();
   const pipeline = {
     ...createPipeline({ database: connection.database, sources, logger, threadCount: 1 }),
@@ -59,7 +56,6 @@ async function killWorkerInMidRun() {
   provider.injectFault(FIRST_CHUNK, FAULTS.timeout, 1);
   const worker = await startEntryProcess("server/work.ts", {
     ...getProviderEnvironment(provider.origin),
-    COPERNICUS_CONFIG_URL: provider.config.copernicusConfigUrl,
     DATABASE_URL: databaseUrl,
   });
   await vi

@@ -5,7 +5,7 @@ import {
   createFailingSource,
   createFieldSource,
 } from "@tests/server/support/grids";
-import { silentLogger } from "@tests/server/support/testDatabase";
+import { silentLogger } from "@tests/server/support/loggers";
 import { expect, it } from "vitest";
 
 const BEFORE_DEADLINE = "2025-03-03T23:59:59Z";

@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from "node:net";
 import { pipeline } from "node:stream";
 import { openDatabase } from "@server/database/connection";
 import { onTestFinished } from "vitest";
-import { silentLogger } from "./testDatabase";
+import { silentLogger } from "./loggers";
 
 /** Opens the database through a loopback TCP proxy, on which a test can simulate a restart. */
 export async function openProxiedDatabase(databaseUrl: string) {

@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
+import { getProviderConfig } from "./loopbackProvider";
 
 /** Runs a TypeScript entry point and resolves when it has written its first JSON log line. */
 export async function startEntryProcess(entryPath: string, environment: Record<string, string>) {
@@ -27,5 +28,10 @@ export async function startEntryProcess(entryPath: string, environment: Record<s
 
 /** Points all three provider clients at `origin`, so that no process can reach a live provider. */
 export function getProviderEnvironment(origin: string) {
-  return { COPERNICUS_CONFIG_URL: origin, GIBS_BASE_URL: origin, ETOPO_BASE_URL: origin };
+  const config = getProviderConfig(origin);
+  return {
+    COPERNICUS_CONFIG_URL: config.copernicusConfigUrl,
+    GIBS_BASE_URL: config.gibsBaseUrl,
+    ETOPO_BASE_URL: config.etopoBaseUrl,
+  };
 }

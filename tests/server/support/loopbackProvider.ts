@@ -35,16 +35,20 @@ export interface DatasetOptions extends Partial<StoreLayout> {
 
 export type LoopbackProvider = Awaited<ReturnType<typeof startLoopbackProvider>>;
 
-export async function startLoopbackProvider() {
-  const server = await startLoopbackServer();
-  const { origin, files } = server;
-  const putJson = (path: string, document: object) => files.set(path, JSON.stringify(document));
-  const config = {
+export function getProviderConfig(origin: string) {
+  return {
     copernicusConfigUrl: origin + CONFIG_PATH,
     copernicusUsername: "test-operator",
     etopoBaseUrl: `${origin}/etopo`,
     gibsBaseUrl: `${origin}/gibs`,
   };
+}
+
+export async function startLoopbackProvider() {
+  const server = await startLoopbackServer();
+  const { origin, files } = server;
+  const putJson = (path: string, document: object) => files.set(path, JSON.stringify(document));
+  const config = getProviderConfig(origin);
 
   function putCatalogues(stacRoots: string[]) {
     putJson(CONFIG_PATH, { catalogues: stacRoots.map((path) => ({ stacRoot: origin + path })) });

@@ -2,13 +2,13 @@
 import type { DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
 import { LAYER_DEFINITIONS, type DatedLayerId, type ValueLayerId } from "@core/layers";
-import { encodeValue, VALUE_ENCODINGS } from "@core/valueEncoding";
 import { locateCell } from "@core/valueGrid";
-import { createValueTile, packCellFlags, writeCellCode } from "@core/valueTile";
+import { createValueTile } from "@core/valueTile";
 import { saveDailyRun } from "@server/database/dailyRuns";
 import type { DailyRun, Database, StoredTile } from "@server/database/schema";
 import { insertTiles } from "@server/database/tiles";
 import { compressSeekable } from "@server/seekableGzip";
+import { setCell } from "@tests/support/valueTiles";
 
 export interface CellContent {
   values: number[];
@@ -30,15 +30,12 @@ export function storeRun(
 export function createSingleCellTile(
   layerId: ValueLayerId,
   position: Position,
-  { values, ageDays = 0, isDilated = false }: CellContent,
+  cell: CellContent,
 ): StoredTile {
   const { tile, cellIndex } = locateCell(position, LAYER_DEFINITIONS[layerId].maxZoom);
-  const { payload, bands, flags } = createValueTile(values.length);
-  values.forEach((value, bandIndex) => {
-    writeCellCode(bands[bandIndex], cellIndex, encodeValue(VALUE_ENCODINGS[layerId], value));
-  });
-  flags[cellIndex] = packCellFlags(ageDays, isDilated);
-  return { ...tile, body: compressSeekable(payload) };
+  const valueTile = createValueTile(cell.values.length);
+  setCell(layerId, valueTile, cellIndex, cell);
+  return { ...tile, body: compressSeekable(valueTile.payload) };
 }
 
 export async function storePublishedDay(

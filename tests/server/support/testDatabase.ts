@@ -1,11 +1,9 @@
 import { createTemporaryDatabase } from "@dev/database";
 import { openDatabase } from "@server/database/connection";
 import type { Database } from "@server/database/schema";
-import { createLogger } from "@server/logger";
 import { sql } from "kysely";
 import { afterAll, beforeEach, vi } from "vitest";
-
-export const silentLogger = createLogger("silent");
+import { silentLogger } from "./loggers";
 
 /** Creates a migrated database for the calling test file and empties it before each test. */
 export async function setUpTestDatabase() {

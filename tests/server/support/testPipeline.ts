@@ -7,7 +7,8 @@ import { findTile, type TileSet } from "@server/database/tiles";
 import { createPipeline } from "@server/pipeline/pipeline";
 import type { Sources } from "@server/sources/sources";
 import { afterAll } from "vitest";
-import { setUpTestDatabase, silentLogger } from "./testDatabase";
+import { silentLogger } from "./loggers";
+import { setUpTestDatabase } from "./testDatabase";
 
 export const ATLANTIC: Position = { lat: 0.1, lon: -30.1 };
 

@@ -2,10 +2,10 @@ import { LAYER_DEFINITIONS } from "@core/layers";
 import type { Database } from "@server/database/schema";
 import type { ServerDependencies } from "@server/http/dependencies";
 import { createServer } from "@server/http/server";
-import { createLogger } from "@server/logger";
 import type { Sources } from "@server/sources/sources";
 import { mapValues } from "es-toolkit";
 import { onTestFinished } from "vitest";
+import { createRecordingLogger } from "./loggers";
 
 /** The server reads no source but `truecolor`; of the others it needs only these properties. */
 const SOURCE_DESCRIPTIONS = {
@@ -20,11 +20,11 @@ interface TestServerOptions {
 
 /** Creates a server for one test. `logLines` collects its log. */
 export async function createTestServer(database: Database, options: TestServerOptions = {}) {
-  const logLines: string[] = [];
+  const { logger, logLines } = createRecordingLogger();
   const server = await createServer({
     database,
     sources: { ...SOURCE_DESCRIPTIONS, ...options.sources } as Sources,
-    logger: createLogger("debug", { write: (line) => logLines.push(line) }),
+    logger,
     config: {
       rateLimitPerMinute: 1000,
       trustedProxies: [],
