@@ -3,10 +3,12 @@ import { expect, it } from "vitest";
 
 const DATABASE_URL = "postgres://photic:secret@localhost/photic";
 
-it("listens on loopback and trusts no proxy by default", () => {
-  const config = parseConfig({ DATABASE_URL });
+it("listens on loopback by default", () => {
+  expect(parseConfig({ DATABASE_URL })).toMatchObject({ host: "127.0.0.1", port: 3000 });
+});
 
-  expect(config).toMatchObject({ host: "127.0.0.1", port: 3000, trustedProxies: [] });
+it("trusts no proxy by default", () => {
+  expect(parseConfig({ DATABASE_URL }).trustedProxies).toEqual([]);
 });
 
 it("treats an empty variable as unset", () => {

@@ -18,13 +18,21 @@ describe("rate limit", () => {
     return statusCodes;
   }
 
-  it("returns 429 with Retry-After past the limit, counted over all routes", async () => {
+  it("counts the requests of all routes toward one limit", async () => {
     const { server } = await createTestServer(database, { config: { rateLimitPerMinute: 1 } });
     await server.inject("/layers");
 
     const response = await server.inject("/tiles/bathy/0/0/0");
 
     expect(response.statusCode).toBe(429);
+  });
+
+  it("sends Retry-After past the limit", async () => {
+    const { server } = await createTestServer(database, { config: { rateLimitPerMinute: 1 } });
+    await server.inject("/layers");
+
+    const response = await server.inject("/layers");
+
     expect(response.headers["retry-after"]).toMatch(/^\d+$/);
   });
 

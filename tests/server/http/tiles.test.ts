@@ -12,13 +12,27 @@ function publishTile(body: Uint8Array | null) {
   return storePublishedDay(database, "vis", "2027-01-07", { z: 4, x: 8, y: 5, body });
 }
 
-it("returns the stored bytes as a value tile without a content encoding", async () => {
+it("returns the stored bytes", async () => {
   await publishTile(Buffer.of(1, 2, 3));
 
   const response = await sendRequest(database, TILE_URL);
 
   expect(response.rawPayload).toEqual(Buffer.of(1, 2, 3));
+});
+
+it("sends the content type of a value tile", async () => {
+  await publishTile(Buffer.of(1, 2, 3));
+
+  const response = await sendRequest(database, TILE_URL);
+
   expect(response.headers["content-type"]).toBe("application/vnd.photic.value-tile");
+});
+
+it("sends a value tile without a content encoding", async () => {
+  await publishTile(Buffer.of(1, 2, 3));
+
+  const response = await sendRequest(database, TILE_URL);
+
   expect(response.headers["content-encoding"]).toBeUndefined();
 });
 

@@ -28,12 +28,19 @@ async function runDueJobs({ shouldFail = false } = {}): Promise<Job[]> {
   return jobs;
 }
 
-it("runs days in the order of enqueuing, before bathymetry and climatology", async () => {
+it("runs days in the order of enqueuing", async () => {
+  await queue.enqueue(SECOND_DAY);
+  await queue.enqueue(FIRST_DAY);
+
+  expect(await runDueJobs()).toEqual([SECOND_DAY, FIRST_DAY]);
+});
+
+it("runs days first, then bathymetry, then climatology", async () => {
   const climatology: Job = { type: "buildClimatologyMonth", month: 1 };
   const bathymetry: Job = { type: "importBathymetryBlock", block: { z: 2, x: 0, y: 1 } };
-  for (const job of [climatology, bathymetry, FIRST_DAY, SECOND_DAY]) await queue.enqueue(job);
+  for (const job of [climatology, bathymetry, FIRST_DAY]) await queue.enqueue(job);
 
-  expect(await runDueJobs()).toEqual([FIRST_DAY, SECOND_DAY, bathymetry, climatology]);
+  expect(await runDueJobs()).toEqual([FIRST_DAY, bathymetry, climatology]);
 });
 
 it("holds one copy of a waiting job", async () => {

@@ -11,13 +11,22 @@ const { database } = await setUpTestDatabase();
 const LATEST_DATE = "2027-02-05";
 const EXPIRED_DATE = "2026-12-31";
 
-it("keeps the day 35 days before the latest date and deletes the one before it", async () => {
-  for (const date of [EXPIRED_DATE, "2027-01-01", LATEST_DATE])
-    await storeRun(database, "vis", date);
+it("keeps the day 35 days before the latest date", async () => {
+  await storeRun(database, "vis", "2027-01-01");
+  await storeRun(database, "vis", LATEST_DATE);
 
   await deleteExpiredDays(database, "vis");
 
   expect(await listPublishedDates(database, "vis")).toEqual(["2027-01-01", "2027-02-05"]);
+});
+
+it("deletes the day 36 days before the latest date", async () => {
+  await storeRun(database, "vis", EXPIRED_DATE);
+  await storeRun(database, "vis", LATEST_DATE);
+
+  await deleteExpiredDays(database, "vis");
+
+  expect(await listPublishedDates(database, "vis")).toEqual(["2027-02-05"]);
 });
 
 it("deletes the tiles of an expired day", async () => {

@@ -27,6 +27,7 @@ beforeEach(() => {
 it("lists the 32 blocks with the low latitudes first", async () => {
   const blocks = await pipeline.listMissingBathymetryBlocks();
 
+  // Each row has 8 blocks, and rows 1 and 2 touch the equator.
   expect(blocks.map(({ y }) => y).join("")).toBe("11111111222222220000000033333333");
 });
 

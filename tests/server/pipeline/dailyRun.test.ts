@@ -8,7 +8,8 @@ const { database, sources, pipeline, readCell } = await setUpTestPipeline();
 
 const DATE = "2025-03-10";
 const DAY = { layerId: "vis", date: DATE } as const;
-const uniformSource = createFieldSource(() => 10);
+const createUniformSource = (secchiM: number) => createFieldSource(() => secchiM);
+const uniformSource = createUniformSource(10);
 const easternHemisphereSource = createFieldSource((_, lon) => (lon > 10 && lon < 170 ? 30 : NaN));
 
 function publishFrom(source, date = DATE, maxZoom = 0) {
@@ -64,7 +65,7 @@ it("reads the source once when two runs of a day start together", async () => {
 it("never changes a published day", async () => {
   await publishFrom(uniformSource);
 
-  await publishFrom(createFieldSource(() => 20));
+  await publishFrom(createUniformSource(20));
 
   expect((await readCell(DAY)).values).toEqual([10]);
 });
@@ -88,19 +89,10 @@ it("stores no tile when the run cannot be set to done", async () => {
 });
 
 it("fills a gap from the newest earlier published day", async () => {
-  await publishFrom(
-    createFieldSource(() => 7),
-    "2025-03-07",
-  );
-  await publishFrom(
-    createFieldSource(() => 8),
-    "2025-03-08",
-  );
+  await publishFrom(createUniformSource(7), "2025-03-07");
+  await publishFrom(createUniformSource(8), "2025-03-08");
   await publishFrom(createFailingSource(new Error("HTTP 500")), "2025-03-09");
-  await publishFrom(
-    createFieldSource(() => 11),
-    "2025-03-11",
-  );
+  await publishFrom(createUniformSource(11), "2025-03-11");
 
   await publishFrom(easternHemisphereSource);
 

@@ -27,13 +27,16 @@ it("takes the rounded mean age", () => {
   expect(downsampleCells({ values: [1] }, { values: [1], ageDays: 5 }).ageDays).toBe(3);
 });
 
-it.each([
-  [true, true],
-  [false, false],
-])("sets isDilated to %s above a dilated cell and one with isDilated %s", (expected, isDilated) => {
-  const cell = downsampleCells({ values: [1], isDilated: true }, { values: [1], isDilated });
+it("is dilated when every valid cell under it is dilated", () => {
+  const cell = downsampleCells({ values: [1], isDilated: true }, { values: [1], isDilated: true });
 
-  expect(cell.isDilated).toBe(expected);
+  expect(cell.isDilated).toBe(true);
+});
+
+it("is not dilated when one cell under it is observed", () => {
+  const cell = downsampleCells({ values: [1], isDilated: true }, { values: [1], isDilated: false });
+
+  expect(cell.isDilated).toBe(false);
 });
 
 it("puts the children in the north-west, north-east, south-west and south-east quadrants", () => {

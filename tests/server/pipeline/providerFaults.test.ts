@@ -79,8 +79,11 @@ describe.each([
     await pipeline.publishDay("vis", DATE);
   });
 
-  it("keeps the previous latestDate and stores no tile of the day", async () => {
+  it("keeps the previous latestDate", async () => {
     expect(await findLatestDates(database)).toEqual({ vis: PREVIOUS_DATE });
+  });
+
+  it("stores no tile of the day", async () => {
     expect(await readCell({ layerId: "vis", date: DATE })).toBeUndefined();
   });
 

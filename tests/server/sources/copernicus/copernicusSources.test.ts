@@ -44,10 +44,17 @@ describe("a Zarr store", () => {
     expect(await readDay()).toMatchObject(axes);
   });
 
-  it("has no data in a fill value or an absent chunk", async () => {
-    await putSecchiDay((_, lon) => (lon < -100 ? 10 : NaN));
+  it("has no data in a fill value", async () => {
+    await putSecchiDay((_, lon) => (lon < -100 ? NaN : 10));
 
-    expect(getFirstRow(await readDay())).toEqual([10, NaN, NaN, NaN, NaN, NaN]);
+    expect(getFirstRow(await readDay())).toEqual([NaN, 10, 10, 10, 10, 10]);
+  });
+
+  it("has no data in an absent chunk", async () => {
+    // The provider omits the eastern chunks, which hold only fill values.
+    await putSecchiDay((_, lon) => (lon < 60 ? 10 : NaN));
+
+    expect(getFirstRow(await readDay())).toEqual([10, 10, 10, 10, NaN, NaN]);
   });
 
   it("may have a fill value that float32 cannot represent", async () => {
