@@ -1,3 +1,4 @@
+import { hasJpegFraming } from "@core/jpeg";
 import { LAYER_DEFINITIONS } from "@core/layers";
 import { describeError } from "@server/describeError";
 import type { HttpClient } from "./httpClient";
@@ -9,13 +10,8 @@ const GIBS_LAYER_IDS = [
 ];
 const TILE_MATRIX_SET = "GoogleMapsCompatible_Level9";
 
-const JPEG_START_MARKER = Buffer.of(0xff, 0xd8);
-const JPEG_END_MARKER = Buffer.of(0xff, 0xd9);
-
 function validateJpeg(bytes: Buffer): Buffer {
-  const isComplete =
-    JPEG_START_MARKER.equals(bytes.subarray(0, 2)) && JPEG_END_MARKER.equals(bytes.subarray(-2));
-  if (!isComplete) throw new Error("the body is not a complete JPEG");
+  if (!hasJpegFraming(bytes)) throw new Error("the body is not a complete JPEG");
   return bytes;
 }
 

@@ -1,4 +1,5 @@
 import type { AxiosResponse } from "axios";
+import { hasJpegFraming } from "@core/jpeg";
 import type { LayerId } from "@core/layers";
 import { getTileContentType } from "@core/tileKey";
 import { VALUE_ENCODINGS } from "@core/valueEncoding";
@@ -9,14 +10,6 @@ export type FetchedTile =
   /** Published, and without data. */
   | { status: "empty" }
   | { status: "notPublished" };
-
-/** A JPEG starts with the SOI marker and ends with the EOI marker. */
-function hasJpegFraming(bytes: Uint8Array): boolean {
-  const end = bytes.length;
-  return (
-    bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[end - 2] === 0xff && bytes[end - 1] === 0xd9
-  );
-}
 
 function hasTileFraming(layerId: LayerId, bytes: Uint8Array): boolean {
   return layerId === "truecolor"
