@@ -61,6 +61,10 @@ async function renderPicture(assetPath: string, pageOptions: typeof HERO_PAGE, s
   await host.loadPage();
   await host.showScene(scene);
   await host.waitUntilDrawn();
+  // MapLibre logs a tile that fails to render and counts it as loaded.
+  const error = (await page.consoleMessages()).find((message) => message.type() === "error");
+  if (error) throw new Error(`rendering ${assetPath} failed: ${error.text()}`);
+
   // Town names would be cut off in a thumbnail and compete with the paywall's title.
   await page.evaluate("chartMap.removeLayer('town-labels').once('render').then(() => {})");
   await sharp(await page.screenshot())

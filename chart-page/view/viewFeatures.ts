@@ -10,7 +10,6 @@ import { getCurrentSymbol, updateChartState, type ChartState } from "../chartSta
 import { createBoxFeature } from "../geojson";
 import { createRangeGrid } from "../sampleGrid";
 import { isAvailable, runFieldJob, tileStore, type JobArea } from "../tiles/tileLoading";
-import type { FieldRequest } from "../tiles/tileTypes";
 import { tileWorker } from "../tiles/tileWorker";
 import type { ChartView } from "./chartView";
 import { createLatestTask } from "./latestTask";
@@ -22,6 +21,7 @@ interface FeatureInput<Layer> {
   revision: number | undefined;
 }
 type OverlayInput = FeatureInput<ChartLayers["overlay"]>;
+type ArrowInput = OverlayInput & { basemapRange: TileRange };
 type ContourInput = FeatureInput<ChartLayers["contours"]> & { basemapRange: TileRange };
 
 const CONTOUR_SAMPLES_PER_TILE = 80;
@@ -31,26 +31,32 @@ function createJobArea(range: TileRange, samplesPerTile: number, signal: AbortSi
   return { grid: createRangeGrid(range, samplesPerTile), chartZoom: range.z - 1, signal };
 }
 
+async function loadBasemapTiles(range: TileRange, signal: AbortSignal) {
+  const keys = listTilesInRange(range).map((tile) => ({ ...tile, layerId: "basemap" as const }));
+  return (await tileStore.loadTiles(keys, signal)).filter(isAvailable);
+}
+
 async function loadContours({ layer, range, basemapRange }: ContourInput, signal: AbortSignal) {
-  const basemapKeys = listTilesInRange(basemapRange).map((tile) => ({
-    ...tile,
-    layerId: "basemap" as const,
-  }));
-  const basemapTiles = (await tileStore.loadTiles(basemapKeys, signal)).filter(isAvailable);
-  return runFieldJob(
-    { ...layer, layerId: "vis" },
-    createJobArea(range, CONTOUR_SAMPLES_PER_TILE, signal),
-    (request) => tileWorker.buildContours(request, layer.levels, basemapTiles),
+  const basemapTiles = await loadBasemapTiles(basemapRange, signal);
+  const area = createJobArea(range, CONTOUR_SAMPLES_PER_TILE, signal);
+  return runFieldJob({ ...layer, layerId: "vis" }, area, (request) =>
+    tileWorker.buildContours(request, layer.levels, basemapTiles),
   );
 }
 
-function createCurrentLoader<Result>(postJob: (request: FieldRequest) => Promise<Result>) {
-  return ({ layer, range }: OverlayInput, signal: AbortSignal) =>
-    runFieldJob(
-      { ...layer, layerId: "currents" },
-      createJobArea(range, CURRENT_SAMPLES_PER_TILE, signal),
-      postJob,
-    );
+async function loadArrows({ layer, range, basemapRange }: ArrowInput, signal: AbortSignal) {
+  const basemapTiles = await loadBasemapTiles(basemapRange, signal);
+  const area = createJobArea(range, CURRENT_SAMPLES_PER_TILE, signal);
+  return runFieldJob({ ...layer, layerId: "currents" }, area, (request) =>
+    tileWorker.buildArrows(request, basemapTiles),
+  );
+}
+
+function loadParticles({ layer, range }: OverlayInput, signal: AbortSignal) {
+  const area = createJobArea(range, CURRENT_SAMPLES_PER_TILE, signal);
+  return runFieldJob({ ...layer, layerId: "currents" }, area, (request) =>
+    tileWorker.buildParticles(request),
+  );
 }
 
 async function loadHatching(
@@ -72,13 +78,11 @@ const updateContours = createLatestTask(loadContours, (features) =>
 const updateHatching = createLatestTask(loadHatching, (features) =>
   updateChartState({ hatchFeatures: features ?? [] }),
 );
-const updateArrows = createLatestTask(
-  createCurrentLoader((request) => tileWorker.buildArrows(request)),
-  (features) => updateChartState({ arrowFeatures: features ?? [] }),
+const updateArrows = createLatestTask(loadArrows, (features) =>
+  updateChartState({ arrowFeatures: features ?? [] }),
 );
-const updateParticles = createLatestTask(
-  createCurrentLoader((request) => tileWorker.buildParticles(request)),
-  (particleMesh) => updateChartState({ particleMesh }),
+const updateParticles = createLatestTask(loadParticles, (particleMesh) =>
+  updateChartState({ particleMesh }),
 );
 
 export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartView): void {
@@ -97,7 +101,7 @@ export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartV
   void updateContours(
     contours && { layer: contours, range, basemapRange, revision: revisions.vis },
   );
-  void updateArrows(symbol === "arrows" ? currentInput : null);
+  void updateArrows(currentInput && symbol === "arrows" ? { ...currentInput, basemapRange } : null);
   void updateParticles(symbol === "particles" ? currentInput : null);
   void updateHatching(
     overlay && {

@@ -1,8 +1,9 @@
 import type { ContourLevel } from "@core/chartMessages";
 import type { Feature } from "geojson";
 import { createLineFeature, createPointFeature } from "../geojson";
-import { getSampleCoordinates, type Coordinates, type SampleGrid } from "../sampleGrid";
+import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
 import { selectLabelPoints, traceContourLines, type GridPoint } from "./contours";
+import type { LandTest } from "./landTest";
 import { discardSparseSamples, type SampledField } from "./resampling";
 
 const MIN_VALIDITY = 0.35;
@@ -27,7 +28,7 @@ export function buildContourFeatures(
   field: SampledField,
   grid: SampleGrid,
   levels: ContourLevel[],
-  isLand: (coordinates: Coordinates) => boolean,
+  isLand: LandTest,
 ): Feature[] {
   const cells = discardSparseSamples(field, MIN_VALIDITY);
   const getCoordinates = ([column, row]: GridPoint) => getSampleCoordinates(grid, column, row);

@@ -6,6 +6,7 @@ import type { ParticleMesh } from "../particles/particleMesh";
 import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
 import type { GridPoint } from "./contours";
 import { interpolateVelocity, traceStreamline } from "./flowField";
+import type { LandTest } from "./landTest";
 import type { CellGrid } from "./resampling";
 
 const STREAMLINE_SPACING_SAMPLES = 2;
@@ -62,11 +63,12 @@ export function buildParticleMesh(cells: CellGrid, grid: SampleGrid): ParticleMe
   return { grid, vertices: new Float32Array(vertices) };
 }
 
-export function buildArrowFeatures(cells: CellGrid, grid: SampleGrid): Feature[] {
+export function buildArrowFeatures(cells: CellGrid, grid: SampleGrid, isLand: LandTest): Feature[] {
   return listLatticePoints(grid, ARROW_SPACING_SAMPLES).flatMap((point) => {
     const velocity = interpolateVelocity(cells, point);
-    if (!velocity) return [];
-    return createPointFeature(getSampleCoordinates(grid, ...point), {
+    const coordinates = getSampleCoordinates(grid, ...point);
+    if (!velocity || isLand(coordinates)) return [];
+    return createPointFeature(coordinates, {
       directionDeg: getFlowDirectionDeg(velocity),
       speedMs: Math.hypot(...velocity),
     });

@@ -6,10 +6,10 @@ import { toByteArray } from "base64-js";
 import type { Coordinates } from "../sampleGrid";
 import type { AvailableTile } from "../tiles/tileTypes";
 
-/** Returns a function that tells whether the basemap draws land at a position. */
-export function createLandTest(
-  basemapTiles: AvailableTile<TileCoordinates>[],
-): (coordinates: Coordinates) => boolean {
+/** Tells whether the basemap draws land at a position. */
+export type LandTest = (coordinates: Coordinates) => boolean;
+
+export function createLandTest(basemapTiles: AvailableTile<TileCoordinates>[]): LandTest {
   const landTiles = basemapTiles.map(({ key, response }) => ({
     key,
     rings: response.status === "loaded" ? readLandRings(toByteArray(response.base64)) : [],

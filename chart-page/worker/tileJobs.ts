@@ -63,7 +63,8 @@ export const tileJobs = {
 
   buildParticles: (request: FieldRequest) => buildParticleMesh(sampleField(request), request.grid),
 
-  buildArrows: (request: FieldRequest) => buildArrowFeatures(sampleField(request), request.grid),
+  buildArrows: (request: FieldRequest, basemapTiles: AvailableTile<TileCoordinates>[]) =>
+    buildArrowFeatures(sampleField(request), request.grid, createLandTest(basemapTiles)),
 
   measureSpread: (request: FieldRequest) => getValueSpread(sampleValues(request)),
 
