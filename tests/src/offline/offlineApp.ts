@@ -37,6 +37,9 @@ export function createKey({
   return { layerId, date: layerId === "bathy" ? null : date, ...tile };
 }
 
+export const REEF_KEY = createKey();
+export const REEF_PATH = "vis/2027-01-08/4/8/5";
+
 export function createVisibilityTile(secchiM, flags = {}) {
   return compressTile(createUniformTile("vis", createCell([secchiM], flags)));
 }

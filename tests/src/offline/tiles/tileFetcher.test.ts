@@ -3,13 +3,12 @@ import {
   createKey,
   listTileRequests,
   overrideResponse,
+  REEF_KEY,
+  REEF_PATH,
   runPendingWork,
   SINAI_VIEW,
   startOfflineApp,
 } from "../offlineApp";
-
-const KEY = createKey();
-const PATH = "vis/2027-01-08/4/8/5";
 
 let app;
 beforeEach(async () => {
@@ -36,45 +35,45 @@ describe("with every connection in use", () => {
   }
 
   it("sends an on-screen request before the queued downloads", async () => {
-    app.loadTile(KEY);
+    app.loadTile(REEF_KEY);
 
-    expect((await finishRequests()).indexOf(PATH)).toBe(5);
+    expect((await finishRequests()).indexOf(REEF_PATH)).toBe(5);
   });
 
   it("moves a queued download forward when its tile comes on screen", async () => {
-    app.tileFetcher.fetchTile(KEY, "download");
-    app.loadTile(KEY);
+    app.tileFetcher.fetchTile(REEF_KEY, "download");
+    app.loadTile(REEF_KEY);
 
-    expect((await finishRequests()).indexOf(PATH)).toBe(5);
+    expect((await finishRequests()).indexOf(REEF_PATH)).toBe(5);
   });
 
   it("does not send a cancelled request", async () => {
     const controller = new AbortController();
-    app.tileLoader.loadChartTile(KEY, controller.signal);
+    app.tileLoader.loadChartTile(REEF_KEY, controller.signal);
     await runPendingWork(0);
 
     controller.abort();
 
-    expect(await finishRequests()).not.toContain(PATH);
+    expect(await finishRequests()).not.toContain(REEF_PATH);
   });
 
   it("keeps a shared request when one of its consumers cancels", async () => {
     const controller = new AbortController();
-    app.tileLoader.loadChartTile(KEY, controller.signal);
-    app.loadTile(KEY);
+    app.tileLoader.loadChartTile(REEF_KEY, controller.signal);
+    app.loadTile(REEF_KEY);
     await runPendingWork(0);
 
     controller.abort();
 
-    expect(await finishRequests()).toContain(PATH);
+    expect(await finishRequests()).toContain(REEF_PATH);
   });
 
   it("cancels the replacement of a parent when the view moves away", async () => {
     await app.tileCache.storeTile(createKey({ z: 3 }), new Uint8Array(100));
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
 
     app.viewCaching.setSettledView(SINAI_VIEW);
 
-    expect(await finishRequests()).not.toContain(PATH);
+    expect(await finishRequests()).not.toContain(REEF_PATH);
   });
 });

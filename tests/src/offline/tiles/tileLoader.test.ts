@@ -2,12 +2,11 @@ import {
   createKey,
   listTileRequests,
   overrideResponse,
+  REEF_KEY,
+  REEF_PATH,
   runPendingWork,
   startOfflineApp,
 } from "../offlineApp";
-
-const KEY = createKey();
-const PATH = "vis/2027-01-08/4/8/5";
 
 let app;
 beforeEach(async () => {
@@ -16,56 +15,56 @@ beforeEach(async () => {
 
 describe("online", () => {
   it("writes a viewed tile to the cache", async () => {
-    const response = await app.loadTile(KEY);
+    const response = await app.loadTile(REEF_KEY);
 
-    const base64 = Buffer.from(app.files.get(PATH)).toString("base64");
+    const base64 = Buffer.from(app.files.get(REEF_PATH)).toString("base64");
     expect(response).toEqual({ status: "loaded", zoom: 4, base64 });
   });
 
   it("does not request a cached tile", async () => {
-    await app.loadTile(KEY);
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
+    await app.loadTile(REEF_KEY);
 
-    expect(listTileRequests(app.server)).toEqual([PATH]);
+    expect(listTileRequests(app.server)).toEqual([REEF_PATH]);
   });
 
   it("shares one request between concurrent loads", async () => {
-    await Promise.all([app.loadTile(KEY), app.loadTile(KEY)]);
+    await Promise.all([app.loadTile(REEF_KEY), app.loadTile(REEF_KEY)]);
 
-    expect(listTileRequests(app.server)).toEqual([PATH]);
+    expect(listTileRequests(app.server)).toEqual([REEF_PATH]);
   });
 
   it("caches a 204 as an empty tile", async () => {
     app.server.cells.vis = null;
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
     await app.setConnected(false);
 
-    expect(await app.loadTile(KEY)).toEqual({ status: "empty" });
+    expect(await app.loadTile(REEF_KEY)).toEqual({ status: "empty" });
   });
 
   it("does not cache a 404", async () => {
-    const restoreServer = overrideResponse(app.server, PATH, { status: 404 });
-    await app.loadTile(KEY);
+    const restoreServer = overrideResponse(app.server, REEF_PATH, { status: 404 });
+    await app.loadTile(REEF_KEY);
     restoreServer();
 
-    expect(await app.loadTile(KEY)).toMatchObject({ status: "loaded" });
+    expect(await app.loadTile(REEF_KEY)).toMatchObject({ status: "loaded" });
   });
 
   it("announces the tile that replaces a substituted parent", async () => {
     await app.loadTile(createKey({ z: 3 }));
     const { tileRevision } = app.tileLoader.state;
 
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
     await runPendingWork();
 
     expect(app.tileLoader.state.tileRevision).toBe(tileRevision + 1);
-    expect(await app.loadTile(KEY)).toMatchObject({ zoom: 4 });
+    expect(await app.loadTile(REEF_KEY)).toMatchObject({ zoom: 4 });
   });
 
   it("goes offline when a tile request and then the probe fail", async () => {
     app.server.connection = "unreachable";
 
-    const response = await app.loadTile(KEY);
+    const response = await app.loadTile(REEF_KEY);
 
     expect(response).toEqual({ status: "unavailable" });
     expect(app.connectivity.state.isOffline).toBe(true);
@@ -76,7 +75,7 @@ describe("offline", () => {
   it("sends no request", async () => {
     await app.setConnected(false);
 
-    expect(await app.loadTile(KEY)).toEqual({ status: "unavailable" });
+    expect(await app.loadTile(REEF_KEY)).toEqual({ status: "unavailable" });
     expect(listTileRequests(app.server)).toEqual([]);
   });
 
@@ -110,19 +109,19 @@ describe("on a link that never answers", () => {
     await app.loadTile(createKey({ z: zoom }));
     app.server.connection = "unresponsive";
 
-    expect(await app.loadTile(KEY)).toMatchObject({ status: "loaded", zoom });
+    expect(await app.loadTile(REEF_KEY)).toMatchObject({ status: "loaded", zoom });
   });
 });
 
 describe("with a faulty disk", () => {
   it.each([
-    ["missing", (files) => files.delete(PATH)],
-    ["truncated", (files) => files.set(PATH, files.get(PATH).subarray(0, 20))],
+    ["missing", (files) => files.delete(REEF_PATH)],
+    ["truncated", (files) => files.set(REEF_PATH, files.get(REEF_PATH).subarray(0, 20))],
   ])("fetches a tile again when its file is %s", async (_description, damageFile) => {
-    const intactResponse = await app.loadTile(KEY);
+    const intactResponse = await app.loadTile(REEF_KEY);
     damageFile(app.files);
 
-    const response = await app.loadTile(KEY);
+    const response = await app.loadTile(REEF_KEY);
     await runPendingWork();
 
     expect(response).toEqual(intactResponse);
@@ -130,18 +129,18 @@ describe("with a faulty disk", () => {
   });
 
   it("fetches a tile again after the page has rejected it", async () => {
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
 
-    app.tileLoader.discardTile(KEY);
-    await app.loadTile(KEY);
+    app.tileLoader.discardTile(REEF_KEY);
+    await app.loadTile(REEF_KEY);
 
-    expect(listTileRequests(app.server)).toEqual([PATH, PATH]);
+    expect(listTileRequests(app.server)).toEqual([REEF_PATH, REEF_PATH]);
   });
 
   it("draws a tile uncached when the disk is full", async () => {
     app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
 
-    const response = await app.loadTile(KEY);
+    const response = await app.loadTile(REEF_KEY);
     await runPendingWork();
 
     expect(response).toMatchObject({ status: "loaded", base64: expect.stringMatching(/^H4sI/) });
@@ -152,30 +151,30 @@ describe("with a faulty disk", () => {
     await app.loadTile(createKey({ z: 3 }));
     app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
 
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
     await runPendingWork();
 
-    expect(await app.loadTile(KEY)).toMatchObject({ zoom: 4 });
+    expect(await app.loadTile(REEF_KEY)).toMatchObject({ zoom: 4 });
   });
 
   it("stays with the parent of a tile that the page has rejected twice", async () => {
     await app.loadTile(createKey({ z: 3 }));
-    await app.tileLoader.discardTile(KEY);
-    await app.tileLoader.discardTile(KEY);
+    await app.tileLoader.discardTile(REEF_KEY);
+    await app.tileLoader.discardTile(REEF_KEY);
 
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
     await runPendingWork();
 
-    expect(listTileRequests(app.server)).not.toContain(PATH);
+    expect(listTileRequests(app.server)).not.toContain(REEF_PATH);
   });
 
   it("keeps a tile after a transient read error", async () => {
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
     await app.setConnected(false);
     jest.spyOn(app.services.tileFiles, "readBase64").mockRejectedValueOnce(new Error("EMFILE"));
-    await app.loadTile(KEY);
+    await app.loadTile(REEF_KEY);
 
-    expect(await app.loadTile(KEY)).toMatchObject({ status: "loaded" });
+    expect(await app.loadTile(REEF_KEY)).toMatchObject({ status: "loaded" });
   });
 });
 
@@ -187,7 +186,7 @@ it("caches nothing behind a captive portal and keeps the layer list", async () =
     data,
   });
 
-  await app.loadTile(KEY);
+  await app.loadTile(REEF_KEY);
 
   expect(app.files.size).toBe(0);
   expect(app.catalog.state.layers).toHaveLength(6);
