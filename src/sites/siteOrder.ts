@@ -16,6 +16,7 @@ export function sortByName(sites: readonly Site[]): Site[] {
 }
 
 export function sortByDistance(sites: readonly Site[], origin: Position): Site[] {
+  // sortBy evaluates its criterion in every comparison, so the distances are computed first.
   const distancesM = new Map(sites.map((site) => [site, getDistance(origin, site)]));
   return sortBy(sites, [(site) => distancesM.get(site)]);
 }

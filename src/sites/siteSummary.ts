@@ -5,7 +5,7 @@ import { joinQuantity } from "@/i18n/quantities";
 import type { UnitSystem } from "@/i18n/units";
 import { addDays, countDaysBetween, type DataDate } from "@core/dataDates";
 import { findLastReading, type History, type SiteConditions } from "./conditions/siteConditions";
-import type { LoadStatus } from "./hooks/useConditions";
+import type { LoadStatus } from "./hooks/useLoadStatus";
 import { formatTemperatureReading, formatVisibilityReading } from "./siteText";
 
 /** The two layers are often published a day apart. */
@@ -19,7 +19,7 @@ interface SummaryContext {
   oldestCurrentDate: DataDate;
 }
 
-function explainMissingVisibility(history: History | undefined, loadStatus: LoadStatus): string {
+function describeMissingVisibility(history: History | undefined, loadStatus: LoadStatus): string {
   if (!history) return t(`sites.list.missingHistory.${loadStatus}`);
   const lastReading = findLastReading(history, "visM");
   if (!lastReading) return t("sites.list.noReadings");
@@ -41,14 +41,14 @@ export function summarizeConditions(
 
   const details = compact([
     isTemperatureShown && joinQuantity(formatTemperatureReading(temperature, units)),
-    visibility ? formatShortDate(visibility.date) : explainMissingVisibility(history, loadStatus),
+    visibility ? formatShortDate(visibility.date) : describeMissingVisibility(history, loadStatus),
   ]);
   return {
     visibilityText: visibility
       ? joinQuantity(formatVisibilityReading(visibility, units))
       : t("sites.noData"),
     detailText: details.join(visibility ? t("sites.detailSeparator") : "\n"),
-    isOlder: rowDate < oldestCurrentDate,
+    isStale: rowDate < oldestCurrentDate,
     isLoading: !visibility && !history && loadStatus === "loading",
   };
 }

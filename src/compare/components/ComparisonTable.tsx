@@ -2,7 +2,7 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
-import { GraphMarker } from "@/sites/graphs/GraphMarker";
+import { GraphMarker } from "@/sites/components/graphs/GraphMarker";
 import { ListGroup } from "@/ui/ListGroup";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
@@ -17,7 +17,7 @@ const MIN_NAME_WIDTH = 136;
 const MAX_CELL_FONT_SCALE = 1.8;
 
 interface TableRow extends Pick<ComparedSite, "site" | "marker"> {
-  remark?: string;
+  subtitle?: string;
   /** One figure per column. Null means no data. */
   cells: (string | null)[];
 }
@@ -39,11 +39,11 @@ export function ComparisonTable({ title, columnTitles, rows }: ComparisonTablePr
     style: { width: CELL_WIDTH * fontScale, textAlign: "right" },
   } as const;
 
-  function renderRow({ site, marker, remark, cells }: TableRow) {
+  function renderRow({ site, marker, subtitle, cells }: TableRow) {
     const figures = cells.map(
       (cell, index) => `${columnTitles[index]} ${cell ?? t("sites.noData")}`,
     );
-    const label = compact([site.name, remark, ...figures]).join("; ");
+    const label = compact([site.name, subtitle, ...figures]).join("; ");
     return (
       <View key={site.id} accessible role="row" aria-label={label} style={styles.row}>
         <View style={nameStyle}>
@@ -52,7 +52,7 @@ export function ComparisonTable({ title, columnTitles, rows }: ComparisonTablePr
           </Svg>
           <View style={styles.titles}>
             <Text>{site.name}</Text>
-            {remark !== undefined && <Text variant="secondary">{remark}</Text>}
+            {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
           </View>
         </View>
         <View style={styles.cells}>

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatMonth } from "@/i18n/dates";
-import { Footnote } from "@/sites/components/Footnote";
+import { MonthAxis } from "@/sites/components/graphs/IndexAxes";
 import { HistoryPlaceholder } from "@/sites/components/HistoryPlaceholder";
 import type { Series } from "@/sites/conditions/siteConditions";
 import { countValues, getAverage } from "@/sites/conditions/statistics";
-import { createIndexScale } from "@/sites/graphs/graphGeometry";
-import { MonthAxis } from "@/sites/graphs/IndexAxes";
-import { useGraphWidth } from "@/sites/graphs/useGraphWidth";
+import { createIndexScale } from "@/sites/graphGeometry";
+import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
 import { describeClearestMonths } from "@/sites/siteText";
 import { Card } from "@/ui/Card";
+import { Footnote } from "@/ui/Footnote";
 import { MONTH_COUNT } from "@core/apiSchemas";
 import type { ComparedSite } from "../hooks/useComparedSites";
 import { useTableColumns } from "../hooks/useTableColumns";
@@ -39,10 +39,10 @@ export function SeasonComparison({ comparedSites }: { comparedSites: ComparedSit
     visM: entry.seasons?.visM ?? EMPTY_YEAR,
   }));
   const rows = lines.map(({ site, marker, seasons, visM }) => {
-    const absenceRemark = t(seasons ? "compare.seasons.noRecord" : "compare.notLoaded");
-    const remark = countValues(visM) > 0 ? describeClearestMonths(visM) : absenceRemark;
+    const noDataSubtitle = t(seasons ? "compare.seasons.noRecord" : "compare.notLoaded");
+    const subtitle = countValues(visM) > 0 ? describeClearestMonths(visM) : noDataSubtitle;
     const cells = [visM[monthIndex], getAverage(visM)].map(visibility.formatCell);
-    return { site, marker, remark, cells };
+    return { site, marker, subtitle, cells };
   });
 
   return (

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatShortDate, formatWeekdayDate } from "@/i18n/dates";
-import { Footnote } from "@/sites/components/Footnote";
+import { DayAxis } from "@/sites/components/graphs/IndexAxes";
 import { HistoryPlaceholder } from "@/sites/components/HistoryPlaceholder";
 import { getHistoryDate } from "@/sites/conditions/siteConditions";
 import { countValues, getAverage } from "@/sites/conditions/statistics";
-import { createIndexScale } from "@/sites/graphs/graphGeometry";
-import { DayAxis } from "@/sites/graphs/IndexAxes";
-import { useGraphWidth } from "@/sites/graphs/useGraphWidth";
-import { useLoadStatus } from "@/sites/hooks/useConditions";
+import { createIndexScale } from "@/sites/graphGeometry";
+import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
+import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { Footnote } from "@/ui/Footnote";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
 import { alignHistory, findLastDate } from "../comparison";
@@ -46,7 +46,7 @@ export function TrendComparison({ comparedSites }: { comparedSites: ComparedSite
 
   const rows = lines.map(({ site, marker, history, visM, sstC }) => {
     const dayCount = countValues(visM);
-    const absenceRemark = t(history ? "compare.noReadings" : "compare.notLoaded");
+    const noDataSubtitle = t(history ? "compare.noReadings" : "compare.notLoaded");
     const cells =
       dayIndex === null
         ? [
@@ -55,7 +55,7 @@ export function TrendComparison({ comparedSites }: { comparedSites: ComparedSite
             String(dayCount),
           ]
         : [visibility.formatCell(visM[dayIndex]), temperature.formatCell(sstC[dayIndex])];
-    return { site, marker, cells, remark: dayCount === 0 ? absenceRemark : undefined };
+    return { site, marker, cells, subtitle: dayCount === 0 ? noDataSubtitle : undefined };
   });
   const valueTitles = [visibility.title, temperature.title];
 

@@ -1,7 +1,8 @@
 import { symbolCircle, symbolDiamond, symbolSquare, symbolTriangle } from "d3-shape";
+import type { MarkerStyle } from "@/sites/components/graphs/GraphMarker";
 import type { SiteConditions } from "@/sites/conditions/siteConditions";
-import type { MarkerStyle } from "@/sites/graphs/GraphMarker";
-import { useConditionsLookup, useRefreshPriority } from "@/sites/hooks/useConditions";
+import { useConditionsLookup } from "@/sites/hooks/useConditionsLookup";
+import { useRefreshPriority } from "@/sites/hooks/useRefreshPriority";
 import type { Site } from "@/sites/siteSchema";
 import { useTheme } from "@/ui/theme";
 

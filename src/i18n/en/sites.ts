@@ -14,7 +14,7 @@ export const sites = {
   actions: {
     add: "Add site",
     addByCoordinates: "Add by coordinates",
-    centreOnChart: "Centre on chart",
+    centerOnChart: "Centre on chart",
     compare: "Compare sites",
     deleteSite: "Delete {{name}}",
     export: "Export as GPX",
@@ -35,7 +35,7 @@ export const sites = {
     noMatchMessage: "Check the spelling, or try a part of the name.",
     siteCount: "{{siteCount}} of {{maxSiteCount}} sites",
     offline: "Offline. These are the latest readings on this phone.",
-    fromChartCentre: "No position fix. Distances are from the centre of the chart.",
+    fromChartCenter: "No position fix. Distances are from the centre of the chart.",
     distance: "{{distance}} away",
     cloudDays: "Cloud for {{dayCount}} days",
     noReadings: "Cloud or land",

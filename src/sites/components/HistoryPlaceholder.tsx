@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStores } from "@/services/storesContext";
+import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { Button } from "@/ui/Button";
 import { Skeleton } from "@/ui/Skeleton";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { SPACING } from "@/ui/theme";
-import { useLoadStatus } from "../hooks/useConditions";
 
 /** Fills the card of a graph whose data is not stored. */
 export function HistoryPlaceholder() {

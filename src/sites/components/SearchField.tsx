@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
-import { StatusMessage } from "@/ui/StatusMessage";
 import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES, useTheme } from "@/ui/theme";
 import { useSites } from "../hooks/useSites";
 
@@ -14,6 +13,7 @@ interface SearchFieldProps {
   onChange(query: string): void;
 }
 
+/** Renders nothing for a short list. */
 export function SearchField({ query, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -42,19 +42,6 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
           onPress={() => onChange("")}
         />
       )}
-    </View>
-  );
-}
-
-export function NoMatchMessage() {
-  const { t } = useTranslation();
-  return (
-    <View>
-      <StatusMessage
-        icon="search"
-        title={t("sites.list.noMatchTitle")}
-        message={t("sites.list.noMatchMessage")}
-      />
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { Divider } from "@/ui/Divider";
 import { SCREEN_SCROLL_PROPS } from "@/ui/Screen";
+import { StatusMessage } from "@/ui/StatusMessage";
 import { RADII, SPACING, useTheme } from "@/ui/theme";
 import type { Site } from "../siteSchema";
-import { NoMatchMessage } from "./SearchField";
 
 /** In screen heights. */
 const RENDERED_WINDOW_SIZE = 7;
@@ -13,6 +14,19 @@ interface VirtualSiteListProps extends Omit<FlatListProps<Site>, "data" | "rende
   sites: Site[];
   header: ReactNode;
   renderRow(site: Site): ReactElement;
+}
+
+function NoMatchMessage() {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <StatusMessage
+        icon="search"
+        title={t("sites.list.noMatchTitle")}
+        message={t("sites.list.noMatchMessage")}
+      />
+    </View>
+  );
 }
 
 /** A screen's list of sites that looks like a `ListGroup` and renders only the rows near the view. */

@@ -41,7 +41,8 @@ export function createSiteRefresher(dependencies: SiteRefresherDependencies) {
   function listTasks(): RefreshTask[] {
     const { hasProbed, isOffline } = connectivity.state;
     if (!hasProbed) return [];
-    return (isOffline ? listCacheTasks : listServerTasks)(dependencies, sites.state.sites);
+    if (isOffline) return listCacheTasks(dependencies, sites.state.sites);
+    return listServerTasks(dependencies, sites.state.sites);
   }
 
   /** Stops at its first failure, so that a failing server is not asked for every site. */
@@ -49,7 +50,7 @@ export function createSiteRefresher(dependencies: SiteRefresherDependencies) {
     try {
       while (queue.length > 0 && !refreshSignal.aborted) {
         const visibleIndex = queue.findIndex((task) => visibleSiteIds.has(task.siteId));
-        const [task] = queue.splice(Math.max(visibleIndex, 0), 1);
+        const [task] = queue.splice(visibleIndex === -1 ? 0 : visibleIndex, 1);
         await task.run(refreshSignal);
       }
     } catch {

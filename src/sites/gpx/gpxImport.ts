@@ -84,18 +84,21 @@ async function planImport(elements: string[], savedSites: SiteDraft[]): Promise<
       report.skipped.push({ waypointNumber, name: "", reason: "overLimit" });
       continue;
     }
+    // Yielding lets the interface render during a long import.
     if (waypointNumber % WAYPOINTS_PER_YIELD === 0) await delay(0);
 
     const waypoint = parseWaypoint(element);
     const validation = validateWaypoint(waypoint, draftSchema);
-    if ("reason" in validation || isFull) {
-      const reason = "reason" in validation ? validation.reason : "overLimit";
-      report.skipped.push({ waypointNumber, name: waypoint?.name ?? "", reason });
-      continue;
+    const label = { waypointNumber, name: waypoint?.name ?? "" };
+    if ("reason" in validation) {
+      report.skipped.push({ ...label, reason: validation.reason });
+    } else if (isFull) {
+      report.skipped.push({ ...label, reason: "overLimit" });
+    } else {
+      const { name } = validation.draft;
+      report.added.push({ waypointNumber, name, ...validation });
+      nameKeys.add(getNameKey(name));
     }
-    const { name } = validation.draft;
-    report.added.push({ waypointNumber, name, ...validation });
-    nameKeys.add(getNameKey(name));
   }
   return report;
 }

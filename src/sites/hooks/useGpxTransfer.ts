@@ -25,9 +25,14 @@ export function useGpxTransfer() {
     const result = await importGpx(document, sites).catch(() => null);
     setIsImporting(false);
 
-    if (!result) return showImportFailure(t("sites.writeFailed"));
-    if (!("failure" in result)) return setReport(result);
-    showImportFailure(t(`sites.import.failures.${result.failure}`, { maxSizeMB: MAX_GPX_SIZE_MB }));
+    if (!result) {
+      showImportFailure(t("sites.writeFailed"));
+    } else if ("failure" in result) {
+      const maxSizeMB = MAX_GPX_SIZE_MB;
+      showImportFailure(t(`sites.import.failures.${result.failure}`, { maxSizeMB }));
+    } else {
+      setReport(result);
+    }
   }
 
   async function exportSites(): Promise<void> {

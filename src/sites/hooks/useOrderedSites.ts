@@ -4,7 +4,7 @@ import { useStores } from "@/services/storesContext";
 import type { Position } from "@core/geography";
 import { sortByDistance, sortByName, sortByVisibility } from "../siteOrder";
 import type { Site } from "../siteSchema";
-import { useConditionsLookup } from "./useConditions";
+import { useConditionsLookup } from "./useConditionsLookup";
 import { useSites } from "./useSites";
 
 interface OrderedSites {

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import { getAverage } from "@/sites/conditions/statistics";
-import { createLinePaths, createValueAxis } from "@/sites/graphs/graphGeometry";
+import { createLinePaths, createValueAxis } from "@/sites/graphGeometry";
 import { filterByName, sortByDistance, sortByName } from "@/sites/siteOrder";
 import { summarizeConditions } from "@/sites/siteSummary";
 import { describeClearestMonths } from "@/sites/siteText";

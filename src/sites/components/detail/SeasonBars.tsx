@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatMonth } from "@/i18n/dates";
 import { useUnits } from "@/settings/useUnits";
+import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
+import { MonthAxis } from "@/sites/components/graphs/IndexAxes";
+import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
 import { Text } from "@/ui/Text";
 import { SPACING, useTheme } from "@/ui/theme";
 import { MONTH_COUNT } from "@core/apiSchemas";
 import type { Series } from "@/sites/conditions/siteConditions";
-import { GraphTouchArea } from "@/sites/graphs/GraphTouchArea";
-import { MonthAxis } from "@/sites/graphs/IndexAxes";
-import { useGraphWidth } from "@/sites/graphs/useGraphWidth";
 import { describeVisibility } from "@/sites/siteText";
 import { getVisibilityColors } from "@/sites/visibilityColors";
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { Card } from "@/ui/Card";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { Skeleton } from "@/ui/Skeleton";
@@ -7,7 +8,6 @@ import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import type { Series } from "@/sites/conditions/siteConditions";
 import { countValues } from "@/sites/conditions/statistics";
-import { useLoadStatus } from "@/sites/hooks/useConditions";
 import { describeClearestMonths } from "@/sites/siteText";
 import { SeasonBars } from "./SeasonBars";
 

@@ -3,16 +3,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatPosition } from "@/i18n/coordinates";
+import { useConditionsLookup } from "@/sites/hooks/useConditionsLookup";
+import { useRefreshPriority } from "@/sites/hooks/useRefreshPriority";
+import { useRouteSite } from "@/sites/hooks/useRouteSite";
 import { Button } from "@/ui/Button";
+import { Footnote } from "@/ui/Footnote";
 import { IconButton } from "@/ui/IconButton";
 import { ScrollScreen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { countValues } from "@/sites/conditions/statistics";
-import { useConditionsLookup, useRefreshPriority } from "@/sites/hooks/useConditions";
 import { useSiteActions } from "@/sites/hooks/useSiteActions";
-import { useRouteSite } from "@/sites/hooks/useSites";
 import type { Site } from "@/sites/siteSchema";
-import { Footnote } from "../Footnote";
 import { UnknownSiteScreen } from "../SiteMessageScreen";
 import { SeasonsCard } from "./SeasonsCard";
 import { TrendSection } from "./TrendSection";
@@ -22,7 +23,8 @@ const MAX_LARGE_NAME_LENGTH = 28;
 
 function SiteDetail({ site, onDelete }: { site: Site; onDelete(): void }) {
   const { t } = useTranslation();
-  const conditions = useConditionsLookup()(site);
+  const getConditions = useConditionsLookup();
+  const conditions = getConditions(site);
   const { openEditor, centerOnChart, requestDeletion } = useSiteActions(site);
   useRefreshPriority([site]);
 
@@ -44,7 +46,7 @@ function SiteDetail({ site, onDelete }: { site: Site; onDelete(): void }) {
       hasLargeTitle={false}
       headerActions={headerActions}
       footer={
-        <Button icon="target" label={t("sites.actions.centreOnChart")} onPress={centerOnChart} />
+        <Button icon="target" label={t("sites.actions.centerOnChart")} onPress={centerOnChart} />
       }
     >
       <View>

@@ -5,6 +5,15 @@ import { View } from "react-native";
 import { formatShortDate } from "@/i18n/dates";
 import { formatTemperature, formatVisibility, joinQuantity } from "@/i18n/quantities";
 import { useUnits } from "@/settings/useUnits";
+import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
+import { DayAxis } from "@/sites/components/graphs/IndexAxes";
+import { LineGraph } from "@/sites/components/graphs/LineGraph";
+import {
+  convertTemperatureSeries,
+  convertVisibilitySeries,
+  createIndexScale,
+} from "@/sites/graphGeometry";
+import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
 import { SPACING, useTheme } from "@/ui/theme";
 import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
 import {
@@ -17,15 +26,6 @@ import {
   type SiteConditions,
 } from "@/sites/conditions/siteConditions";
 import { countValues, getAverage } from "@/sites/conditions/statistics";
-import {
-  convertTemperatureSeries,
-  convertVisibilitySeries,
-  createIndexScale,
-} from "@/sites/graphs/graphGeometry";
-import { GraphTouchArea } from "@/sites/graphs/GraphTouchArea";
-import { DayAxis } from "@/sites/graphs/IndexAxes";
-import { LineGraph } from "@/sites/graphs/LineGraph";
-import { useGraphWidth } from "@/sites/graphs/useGraphWidth";
 import {
   describeVisibility,
   formatTemperatureReading,
@@ -42,7 +42,8 @@ interface TrendGraphsProps extends SiteConditions {
 }
 
 /** The figures show the latest readings until a day is selected. */
-export function TrendGraphs({ history, canShowTemperature, ...latest }: TrendGraphsProps) {
+export function TrendGraphs(props: TrendGraphsProps) {
+  const { history, visibility, temperature, canShowTemperature } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
@@ -73,10 +74,7 @@ export function TrendGraphs({ history, canShowTemperature, ...latest }: TrendGra
   return (
     <>
       <FigureRow>
-        <Figure
-          label={t("sites.trend.visibility")}
-          {...getFigureProps("visM", latest.visibility)}
-        />
+        <Figure label={t("sites.trend.visibility")} {...getFigureProps("visM", visibility)} />
         <Figure
           label={t("sites.trend.average")}
           quantity={averageM === null ? undefined : formatVisibility(averageM, units)}
@@ -101,7 +99,7 @@ export function TrendGraphs({ history, canShowTemperature, ...latest }: TrendGra
             <FigureRow>
               <Figure
                 label={t("sites.trend.temperature")}
-                {...getFigureProps("sstC", latest.temperature)}
+                {...getFigureProps("sstC", temperature)}
               />
             </FigureRow>
             <LineGraph

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useRouteSite } from "@/sites/hooks/useSites";
+import { useRouteSite } from "@/sites/hooks/useRouteSite";
 import { UnknownSiteScreen } from "../SiteMessageScreen";
 import { SiteForm } from "./SiteForm";
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatNumber } from "@/i18n/quantities";
 import { Button } from "@/ui/Button";
+import { Footnote } from "@/ui/Footnote";
 import { Icon } from "@/ui/Icon";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
@@ -13,7 +14,6 @@ import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import type { ImportReport, WaypointLabel } from "@/sites/gpx/gpxImport";
 import { SITE_LIMITS } from "@/sites/siteText";
-import { Footnote } from "../Footnote";
 
 const MAX_LISTED_NAME_COUNT = 8;
 

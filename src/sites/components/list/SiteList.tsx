@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import type { ViewToken } from "react-native";
 import { useSnapshot } from "valtio";
 import { useStores } from "@/services/storesContext";
+import { useConditionsLookup } from "@/sites/hooks/useConditionsLookup";
+import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { SegmentedControl } from "@/ui/SegmentedControl";
-import { useConditionsLookup, useLoadStatus } from "@/sites/hooks/useConditions";
 import { useOrderedSites } from "@/sites/hooks/useOrderedSites";
 import { filterByName, siteOrderSchema, type SiteOrder } from "@/sites/siteOrder";
 import type { Site } from "@/sites/siteSchema";
@@ -24,7 +25,7 @@ export function SiteList() {
   const getConditions = useConditionsLookup();
   const isOffline = useLoadStatus() === "offline";
   const [query, setQuery] = useState("");
-  const [isPulled, setIsPulled] = useState(false);
+  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const [menuSite, setMenuSite] = useState<Site | null>(null);
 
   const prioritizeVisibleRows = useCallback(
@@ -38,10 +39,10 @@ export function SiteList() {
     if (nextOrder === "nearest") void userLocation.requestPermission();
   }
 
-  async function handlePull(): Promise<void> {
-    setIsPulled(true);
+  async function handlePullRefresh(): Promise<void> {
+    setIsPullRefreshing(true);
     await siteRefresher.checkForUpdates();
-    setIsPulled(false);
+    setIsPullRefreshing(false);
   }
 
   const header = (
@@ -62,7 +63,7 @@ export function SiteList() {
         </InlineNotice>
       )}
       {origin?.isChartCenter && (
-        <InlineNotice icon="locationOff">{t("sites.list.fromChartCentre")}</InlineNotice>
+        <InlineNotice icon="locationOff">{t("sites.list.fromChartCenter")}</InlineNotice>
       )}
     </>
   );
@@ -82,8 +83,8 @@ export function SiteList() {
           />
         )}
         onViewableItemsChanged={prioritizeVisibleRows}
-        refreshing={isPulled}
-        onRefresh={handlePull}
+        refreshing={isPullRefreshing}
+        onRefresh={handlePullRefresh}
       />
       {menuSite && <SiteMenu site={menuSite} onClose={() => setMenuSite(null)} />}
     </>

@@ -5,10 +5,10 @@ import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { useStores } from "@/services/storesContext";
+import { useConditionsLookup } from "@/sites/hooks/useConditionsLookup";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import { useConditionsLookup } from "@/sites/hooks/useConditions";
 import { useSites } from "@/sites/hooks/useSites";
 import { SITE_LIMITS } from "@/sites/siteText";
 
@@ -18,8 +18,9 @@ export function SiteListFooter() {
   const isPremium = useIsPremium();
   const openPaywall = usePaywall();
   const { oldestCurrentDate } = useSnapshot(useStores().siteRefresher.state);
-  const hasOlderReading = sites
-    .map(useConditionsLookup())
+  const getConditions = useConditionsLookup();
+  const hasStaleReading = sites
+    .map(getConditions)
     .some(({ visibility }) => visibility && visibility.date < oldestCurrentDate);
 
   return (
@@ -27,7 +28,7 @@ export function SiteListFooter() {
       <Text variant="secondary" style={styles.text}>
         {t("sites.list.siteCount", { ...SITE_LIMITS, siteCount: sites.length })}
       </Text>
-      {hasOlderReading && (
+      {hasStaleReading && (
         <Text variant="secondary" style={styles.text}>
           {t("sites.list.olderReadingKey")}
         </Text>

@@ -12,7 +12,7 @@ export function SiteMenu({ site, onClose }: { site: Site; onClose(): void }) {
       title={site.name}
       subtitle={formatPosition(site)}
       actions={[
-        { title: t("sites.actions.centreOnChart"), icon: "target", onPress: centerOnChart },
+        { title: t("sites.actions.centerOnChart"), icon: "target", onPress: centerOnChart },
         { title: t("common.actions.edit"), icon: "edit", onPress: openEditor },
         {
           title: t("common.actions.delete"),

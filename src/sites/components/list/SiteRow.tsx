@@ -10,13 +10,13 @@ import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
 import { useUnits } from "@/settings/useUnits";
+import { Sparkline } from "@/sites/components/graphs/Sparkline";
+import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { playHapticTick } from "@/ui/haptics";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { SiteConditions } from "@/sites/conditions/siteConditions";
-import { Sparkline } from "@/sites/graphs/Sparkline";
-import { useLoadStatus } from "@/sites/hooks/useConditions";
 import { useSiteActions } from "@/sites/hooks/useSiteActions";
 import type { Site } from "@/sites/siteSchema";
 import { summarizeConditions } from "@/sites/siteSummary";
@@ -36,7 +36,7 @@ export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
   const isNarrow = useIsNarrowLayout();
   const units = useUnits();
   const { requestDeletion } = useSiteActions(site);
-  const { visibilityText, detailText, isOlder, isLoading } = summarizeConditions(conditions, {
+  const { visibilityText, detailText, isStale, isLoading } = summarizeConditions(conditions, {
     units,
     canShowTemperature: canUseLayer("sst", useIsPremium()),
     loadStatus: useLoadStatus(),
@@ -48,7 +48,7 @@ export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
   const labelParts = [
     site.name,
     !isLoading && visibilityText,
-    isOlder && t("sites.list.olderReading"),
+    isStale && t("sites.list.olderReading"),
     detailText,
     distanceText,
   ];
@@ -71,7 +71,7 @@ export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
       >
         <View style={styles.titles}>
           <Text variant="headline">{site.name}</Text>
-          <Text variant="secondary" color={isOlder ? "warning" : undefined}>
+          <Text variant="secondary" color={isStale ? "warning" : undefined}>
             {detailText}
           </Text>
           {distanceText && <Text variant="secondary">{distanceText}</Text>}
@@ -80,7 +80,7 @@ export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
           <VisibilityBadge
             text={visibilityText}
             visibilityM={conditions.visibility?.value}
-            isOlder={isOlder}
+            isStale={isStale}
             isLoading={isLoading}
           />
           {conditions.history && <Sparkline visM={conditions.history.visM} />}

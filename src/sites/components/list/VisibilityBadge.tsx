@@ -11,11 +11,11 @@ interface VisibilityBadgeProps {
   text: string;
   visibilityM?: number;
   /** Draws the badge as an outline. */
-  isOlder: boolean;
+  isStale: boolean;
   isLoading: boolean;
 }
 
-export function VisibilityBadge({ text, visibilityM, isOlder, isLoading }: VisibilityBadgeProps) {
+export function VisibilityBadge({ text, visibilityM, isStale, isLoading }: VisibilityBadgeProps) {
   const { colors } = useTheme();
   if (isLoading) return <Skeleton width={MIN_WIDTH} height={MIN_HEIGHT} />;
 
@@ -24,7 +24,7 @@ export function VisibilityBadge({ text, visibilityM, isOlder, isLoading }: Visib
       return { backgroundColor: colors.controlFill, color: colors.textSecondary };
     }
     const { fill, tint, badge } = getVisibilityColors(visibilityM);
-    return isOlder
+    return isStale
       ? { backgroundColor: tint, borderColor: fill, color: colors.textSecondary }
       : badge;
   }

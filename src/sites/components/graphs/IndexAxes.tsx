@@ -1,12 +1,12 @@
 import { range } from "es-toolkit";
 import { StyleSheet, View } from "react-native";
 import { formatShortDate, formatShortMonth } from "@/i18n/dates";
+import { getHistoryDate } from "@/sites/conditions/siteConditions";
+import { VALUE_AXIS_WIDTH, type Scale } from "@/sites/graphGeometry";
 import { useTheme } from "@/ui/theme";
 import { HISTORY_DAY_COUNT, MONTH_COUNT } from "@core/apiSchemas";
 import type { DataDate } from "@core/dataDates";
-import { getHistoryDate } from "../conditions/siteConditions";
 import { AxisLabel } from "./AxisLabel";
-import { VALUE_AXIS_WIDTH, type Scale } from "./graphGeometry";
 
 const LABELLED_DAY_INDEXES = [0, HISTORY_DAY_COUNT / 2, HISTORY_DAY_COUNT - 1];
 

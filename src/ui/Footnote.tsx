@@ -1,5 +1,5 @@
-import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { Text } from "./Text";
+import { SPACING } from "./theme";
 
 /** A remark below a card, aligned with its content. */
 export function Footnote({ children }: { children: string }) {

@@ -1,18 +1,18 @@
 import { View } from "react-native";
 import Svg, { G, Line, Path } from "react-native-svg";
 import { formatNumber } from "@/i18n/quantities";
-import { TEXT_STYLES, useTheme } from "@/ui/theme";
-import type { Series } from "../conditions/siteConditions";
-import { AxisLabel } from "./AxisLabel";
+import type { Series } from "@/sites/conditions/siteConditions";
 import {
   createLinePaths,
   createValueAxis,
   listPoints,
   VALUE_AXIS_WIDTH,
   type Scale,
-} from "./graphGeometry";
+} from "@/sites/graphGeometry";
+import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
+import { TEXT_STYLES, useTheme } from "@/ui/theme";
+import { AxisLabel } from "./AxisLabel";
 import { GraphMarker, type MarkerStyle } from "./GraphMarker";
-import { useGraphWidth } from "./useGraphWidth";
 
 const TICK_SPACING = 56;
 const MIN_INTERVAL_COUNT = 2;

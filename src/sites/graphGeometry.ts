@@ -2,7 +2,7 @@ import { scaleLinear, type ScaleLinear } from "d3-scale";
 import { line } from "d3-shape";
 import { isNotNil, windowed } from "es-toolkit";
 import { convertCelsiusToFahrenheit, FEET_PER_METRE, type UnitSystem } from "@/i18n/units";
-import type { Series } from "../conditions/siteConditions";
+import type { Series } from "./conditions/siteConditions";
 
 export const VALUE_AXIS_WIDTH = 32;
 

@@ -1,9 +1,9 @@
 import { scaleLinear } from "d3-scale";
 import { isNotNil } from "es-toolkit";
 import Svg, { Circle, G, Path } from "react-native-svg";
+import type { Series } from "@/sites/conditions/siteConditions";
+import { createLinePaths, listPoints } from "@/sites/graphGeometry";
 import { useTheme } from "@/ui/theme";
-import type { Series } from "../conditions/siteConditions";
-import { createLinePaths, listPoints } from "./graphGeometry";
 
 const WIDTH = 60;
 const HEIGHT = 28;

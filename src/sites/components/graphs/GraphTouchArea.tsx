@@ -2,9 +2,9 @@ import { Stack } from "expo-router";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import type { Scale } from "@/sites/graphGeometry";
 import { playHapticTick } from "@/ui/haptics";
 import { clampToRange } from "@core/numbers";
-import type { Scale } from "./graphGeometry";
 
 /** A drag belongs to the graph or to the page, whichever axis it first moves this far along. */
 const DRAG_THRESHOLD = 8;
