@@ -7,6 +7,10 @@ import type { PipelineContext } from "./pipelineContext";
 /** From 00:00 UTC on this day after its date, a day is published from the sources that answer. */
 const ALL_SOURCES_DEADLINE_DAYS = 3;
 
+export function requiresAllSources(date: DataDate, now: Date): boolean {
+  return countDaysBetween(date, getUtcDate(now)) < ALL_SOURCES_DEADLINE_DAYS;
+}
+
 /**
  * Reads a day from every source, and returns the grids in the order of the sources. It throws
  * `DayNotReleasedError` only when every source that is missing has not released the day.
@@ -31,8 +35,7 @@ export async function readDaySources(
   if (failures.length === 0) return grids;
 
   const message = failures.map(({ name, error }) => `${name}: ${describeError(error)}`).join("; ");
-  const elapsedDays = countDaysBetween(date, getUtcDate(getCurrentTime()));
-  if (grids.length > 0 && elapsedDays >= ALL_SOURCES_DEADLINE_DAYS) {
+  if (grids.length > 0 && !requiresAllSources(date, getCurrentTime())) {
     logger.warn({ date, error: message }, "Publishing a day without all of its sources");
     return grids;
   }

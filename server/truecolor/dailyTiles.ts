@@ -5,6 +5,7 @@ import { listTilesInRange } from "@core/tileCoordinates";
 import { mapConcurrently } from "@server/concurrency";
 import { saveImageryProduct } from "@server/database/imagery";
 import type { Database, StoredTile } from "@server/database/schema";
+import { requiresAllSources } from "@server/pipeline/daySources";
 import type { ImagerySource } from "@server/sources/imagerySource";
 import { DayNotReleasedError } from "@server/sources/sources";
 
@@ -53,11 +54,16 @@ export async function buildTrueColorTiles(run: TrueColorRun): Promise<StoredTile
     );
   }
 
+  const errors: unknown[] = [];
   for (const productId of source.productIds) {
-    const tiles = await fetchProductTiles(source, productId, date);
+    const tiles = await fetchProductTiles(source, productId, date).catch((error: unknown) => {
+      if (requiresAllSources(date, now)) throw error;
+      errors.push(error);
+    });
     if (!tiles) continue;
     await saveImageryProduct(database, date, productId);
     return tiles;
   }
+  if (errors.length > 0) throw new AggregateError(errors);
   throw new DayNotReleasedError(`${source.sourceName} has no imagery for ${date}`);
 }

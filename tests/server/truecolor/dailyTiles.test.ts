@@ -74,6 +74,27 @@ it.each([
   expect(provider.listRequests(/NOAA20/)).toHaveLength(85);
 });
 
+it.each([
+  ["fails a day before D+3", "2027-01-09T23:59:59Z", "failed"],
+  ["publishes a day from NOAA-20 on D+3", "2027-01-10T00:00:00Z", "done"],
+])("%s when NOAA-21 answers with errors", async (_, time, expectedStatus) => {
+  clock.now = new Date(time);
+  provider.injectFault(/NOAA21/, createStatusFault(500));
+
+  const run = await pipeline.publishDay("truecolor", DATE);
+
+  expect(run.status).toBe(expectedStatus);
+});
+
+it("fails a day on D+3 when both satellites answer with errors", async () => {
+  clock.now = new Date("2027-01-10T00:00:00Z");
+  provider.injectFault(/jpeg/, createStatusFault(500));
+
+  const run = await pipeline.publishDay("truecolor", DATE);
+
+  expect(run).toMatchObject({ status: "failed", error: expect.stringContaining("HTTP 500") });
+});
+
 it("stores no tile of a day when one request fails", async () => {
   provider.injectFault(/\/1\/1\/1\.jpeg/, createStatusFault(500));
 
