@@ -3,10 +3,10 @@ import { registerRootComponent, reloadAppAsync } from "expo";
 import { use, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { App } from "@/App";
+import { deleteStoredData } from "./panel/deleteStoredData";
 import { BrowserDialogHost } from "./browser/BrowserDialogHost";
 import { createDevServices } from "./devServices";
 import { DevPanel } from "./panel/DevPanel";
-import { resetAppData } from "./panel/resetAppData";
 
 const isBrowser = Platform.OS === "web";
 const isPanelHidden = isBrowser && localStorage.getItem("previewHidesDevPanel") !== null;
@@ -18,7 +18,7 @@ function DevApp() {
 
   // The app is unmounted first, so that its stores write nothing after the reset.
   useEffect(() => {
-    if (isResetting) void resetAppData(services).then(() => reloadAppAsync());
+    if (isResetting) void deleteStoredData(services).then(() => reloadAppAsync());
   }, [isResetting, services]);
 
   if (isResetting) return null;

@@ -2,6 +2,7 @@ import { proxy } from "valtio";
 import { watchForeground } from "@/services/appLifecycle";
 import { logger } from "@/services/logger";
 import type { RecordDefinition, RecordStorage } from "@/storage/recordStorage";
+import { saveRecordOrLog } from "@/storage/storedState";
 import { getRemainingPremiumMs } from "./accessRules";
 import { entitlementSchema, type Billing, type Entitlement } from "./billing";
 import { createUnlockAction } from "./unlockAction";
@@ -49,9 +50,7 @@ export async function createPremiumStore({ storage, billing, signal }: PremiumDe
     latestRefreshId += 1;
     state.entitlement = entitlement;
     checkExpiry();
-    await storage.saveRecord(ENTITLEMENT_RECORD, entitlement).catch((error: unknown) => {
-      logger.error("the entitlement failed to save", error);
-    });
+    await saveRecordOrLog(storage, ENTITLEMENT_RECORD, entitlement);
   }
 
   async function refreshEntitlement(): Promise<void> {

@@ -23,19 +23,19 @@ export interface NetworkMonitor {
   watchConnection(onChange: (isConnected: boolean) => void): Unsubscribe;
 }
 
-export interface Notice {
+export interface DialogText {
   title: string;
   message: string;
 }
 
-export interface Confirmation extends Notice {
+interface Confirmation extends DialogText {
   confirmLabel: string;
   cancelLabel: string;
   isDestructive: boolean;
 }
 
 export interface Dialogs {
-  showNotice(notice: Notice): void;
+  showNotice(notice: DialogText): void;
   /** Resolves to false when the user cancels or dismisses the dialog. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
 }
@@ -74,3 +74,6 @@ export interface Services {
   documents: Documents;
   shareText(text: string): Promise<void>;
 }
+
+/** The services that a platform provides. An entry point adds the rest. */
+export type PlatformServices = Omit<Services, "billing" | "storageKeyPrefix">;

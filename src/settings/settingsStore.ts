@@ -9,7 +9,7 @@ export const MIN_CACHE_CAP_MB = 200;
 export const MAX_CACHE_CAP_MB = 5000;
 
 const chartCenterSchema = positionSchema.extend({ zoom: z.number() });
-export type ChartCenter = z.infer<typeof chartCenterSchema>;
+type ChartCenter = z.infer<typeof chartCenterSchema>;
 
 const settingsSchema = z.object({
   units: unitSystemSchema,
@@ -17,9 +17,9 @@ const settingsSchema = z.object({
   /** Null until the chart has been viewed. */
   lastCenter: chartCenterSchema.nullable(),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
-export const SETTINGS_RECORD: RecordDefinition<Settings> = {
+const SETTINGS_RECORD: RecordDefinition<Settings> = {
   name: "settings",
   subject: "settings",
   version: 1,
@@ -45,5 +45,3 @@ export async function createSettingsStore(storage: RecordStorage) {
 
   return { state, setUnits, setCacheCapMB, setLastCenter };
 }
-
-export type SettingsStore = Awaited<ReturnType<typeof createSettingsStore>>;

@@ -13,7 +13,7 @@ export interface RecordDefinition<Value> {
   schema: z.ZodType<Value>;
 }
 
-export type LoadFailure = "invalid" | "newerVersion" | "readError";
+type LoadFailure = "invalid" | "newerVersion" | "readError";
 
 export type LoadFailureHandler = (subject: RecordSubject, failure: LoadFailure) => void;
 
@@ -74,11 +74,7 @@ export function createRecordStorage(keyPrefix: string, onLoadFailure: LoadFailur
     });
   }
 
-  function removeRecord({ name }: RecordDefinition<unknown>): Promise<void> {
-    return enqueueWrite(() => AsyncStorage.removeItem(keyPrefix + name));
-  }
-
-  return { loadRecord, saveRecord, removeRecord };
+  return { loadRecord, saveRecord };
 }
 
 export type RecordStorage = ReturnType<typeof createRecordStorage>;

@@ -13,7 +13,6 @@ export const ICON_SYMBOLS = {
   compare: ["chart.xyaxis.line", "stacked_line_chart"],
   compass: ["safari", "explore"],
   contours: ["water.waves", "water"],
-  copy: ["doc.on.doc", "content_copy"],
   currents: ["wind", "airwave"],
   delete: ["trash", "delete"],
   download: ["arrow.down.to.line", "download"],

@@ -76,7 +76,7 @@ const DARK_THEME: Theme = {
   seriesColors: ["#4CC2F1", "#FFB84D", "#E98AD0", "#63D6A0"],
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADII = { control: 12, card: 16, panel: 24, sheet: 28, pill: 999 } as const;
 

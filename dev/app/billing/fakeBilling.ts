@@ -27,7 +27,7 @@ const outcomeSchema = z.enum([
   "unresponsive",
   "noPlans",
 ]);
-export type BillingOutcome = z.infer<typeof outcomeSchema>;
+type BillingOutcome = z.infer<typeof outcomeSchema>;
 export const BILLING_OUTCOMES = outcomeSchema.options;
 
 const stateSchema = z.object({

@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { proxy } from "valtio";
-import type { Dialogs, Notice } from "@/services/services";
+import type { Dialogs, DialogText } from "@/services/services";
 
 export interface DialogButton {
   label: string;
@@ -9,7 +9,7 @@ export interface DialogButton {
 }
 
 /** `BrowserDialogHost` shows the first dialog. React Native's `Alert` does nothing in a browser. */
-export const dialogQueue = proxy<(Notice & { buttons: DialogButton[] })[]>([]);
+export const dialogQueue = proxy<(DialogText & { buttons: DialogButton[] })[]>([]);
 
 export const browserDialogs: Dialogs = {
   showNotice(notice) {

@@ -1,6 +1,6 @@
 // The browser preview exists for tests and screenshots. These stand in for the phone's services.
 import { setStringAsync } from "expo-clipboard";
-import type { Services } from "@/services/services";
+import type { PlatformServices } from "@/services/services";
 import { createBrowserBasemapSource } from "./browserBasemapSource";
 import { browserDialogs } from "./browserDialogs";
 import { browserDocuments } from "./browserDocuments";
@@ -14,9 +14,7 @@ import { polyfillTextInputState } from "./textInputState";
 /** Playwright sets this localStorage key, because its server listens on a random port. */
 const SERVER_URL_KEY = "previewServerUrl";
 
-export function createBrowserServices(
-  tileDirectoryName: string,
-): Omit<Services, "billing" | "storageKeyPrefix"> {
+export function createBrowserServices(tileDirectoryName: string): PlatformServices {
   loadPreviewFont();
   polyfillTextInputState();
   const devServerUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;

@@ -1,6 +1,5 @@
 export const common = {
   actions: {
-    back: "Back",
     cancel: "Cancel",
     close: "Close",
     delete: "Delete",

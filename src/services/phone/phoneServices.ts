@@ -2,7 +2,7 @@ import { Share } from "react-native";
 import { createBundledBasemapSource } from "@/chart/bundledBasemapSource";
 import { WebViewChartHost } from "@/chart/components/WebViewChartHost";
 import { createDeviceFileStore } from "@/offline/deviceFileStore";
-import type { Services } from "../services";
+import type { PlatformServices } from "../services";
 import { phoneDialogs } from "./phoneDialogs";
 import { phoneDocuments } from "./phoneDocuments";
 import { phoneLocation } from "./phoneLocation";
@@ -11,7 +11,7 @@ import { phoneNetwork } from "./phoneNetwork";
 export function createPhoneServices(
   serverUrl: string,
   tileDirectoryName: string,
-): Omit<Services, "billing" | "storageKeyPrefix"> {
+): PlatformServices {
   return {
     serverUrl,
     tileFiles: createDeviceFileStore(tileDirectoryName),

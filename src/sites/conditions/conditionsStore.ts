@@ -1,8 +1,8 @@
 import { pick, throttle } from "es-toolkit";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
-import { logger } from "@/services/logger";
 import type { RecordDefinition, RecordStorage } from "@/storage/recordStorage";
+import { saveRecordOrLog } from "@/storage/storedState";
 import type { Position } from "@core/geography";
 import type { SiteStore } from "../siteStore";
 import { getPositionKey, siteConditionsSchema, type SiteConditions } from "./siteConditions";
@@ -45,9 +45,7 @@ export function createConditionsStore(
 
     pendingChanges = {};
     state.byPosition = ref(byPosition);
-    storage.saveRecord(CONDITIONS_RECORD, byPosition).catch((error: unknown) => {
-      logger.error(`record ${CONDITIONS_RECORD.name} failed to save`, error);
-    });
+    void saveRecordOrLog(storage, CONDITIONS_RECORD, byPosition);
   }
 
   const scheduleCommit = throttle(commitChanges, COMMIT_INTERVAL_MS, { signal });

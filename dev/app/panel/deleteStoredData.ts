@@ -10,7 +10,7 @@ async function deleteFilesRecursively(files: FileStore, directoryPath: string): 
 }
 
 /** Deletes the tiles and records of one data mode, including the fake subscription. */
-export async function resetAppData({
+export async function deleteStoredData({
   tileFiles,
   storageKeyPrefix,
 }: Pick<Services, "tileFiles" | "storageKeyPrefix">): Promise<void> {
