@@ -120,11 +120,17 @@ const TILE_LOADERS: Record<TiledSourceId, TileLoader> = {
   hillshade: (tile, signal) => renderSeabedTile(tile, signal, HILLSHADE_JOB),
 };
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => signal.addEventListener("abort", () => reject(signal.reason)));
+}
+
 export function registerTileProtocols(): void {
   for (const [sourceId, loadTile] of Object.entries(TILE_LOADERS)) {
     addProtocol(sourceId, async ({ url }, { signal }) => {
       const [z, x, y] = url.split("/").slice(-3).map(Number);
-      return { data: (await loadTile({ z, x, y }, signal)) ?? new ArrayBuffer(0) };
+      // MapLibre applies the outcome of an aborted load that settles after its replacement.
+      const data = await Promise.race([loadTile({ z, x, y }, signal), rejectOnAbort(signal)]);
+      return { data: data ?? new ArrayBuffer(0) };
     });
   }
 }

@@ -18,6 +18,16 @@ import {
 
 const CURRENTS = { ...VISIBILITY, layerId: "currents", maxZoom: 3 };
 
+/** Returns a list that receives, for each tile request, the function that answers it. */
+function deferTileResponses(host, visibilityM) {
+  const pendingResponses = [];
+  host.provideTile = (key) =>
+    new Promise((resolve) =>
+      pendingResponses.push(() => resolve(createVisibilityResponse(key, visibilityM))),
+    );
+  return pendingResponses;
+}
+
 test("draws town names from the basemap", async ({ page, host }) => {
   await host.showScene({ camera: { lat: 25.8, lon: -80.2, zoom: 6 } });
 
@@ -80,11 +90,7 @@ test("requests colours and contours at the rounded chart zoom, each tile once", 
 test("keeps drawing a day until the next day's tiles arrive", async ({ page, host }) => {
   await host.showScene({ camera: OPEN_OCEAN, layers: { overlay: VISIBILITY } });
   await waitForColor(page, COLOR_AT_30_M);
-  const pendingResponses = [];
-  host.provideTile = (key) =>
-    new Promise((resolve) =>
-      pendingResponses.push(() => resolve(createVisibilityResponse(key, 40))),
-    );
+  const pendingResponses = deferTileResponses(host, 40);
 
   await host.setLayers({ overlay: { ...VISIBILITY, date: "2027-01-06" } });
   await expect.poll(() => pendingResponses).not.toEqual([]);
@@ -92,6 +98,27 @@ test("keeps drawing a day until the next day's tiles arrive", async ({ page, hos
 
   pendingResponses.forEach((sendResponse) => sendResponse());
   await waitForColor(page, COLOR_AT_40_M);
+});
+
+test("keeps drawing a day when the tiles of the day it replaced arrive late", async ({
+  page,
+  host,
+}) => {
+  const slowDay = { ...VISIBILITY, date: "2027-01-06" };
+  // The contours keep the slow day's requests open after the overlay has left that day.
+  const contours = { ...slowDay, levels: [] };
+  await host.showScene({ camera: OPEN_OCEAN, layers: { overlay: VISIBILITY } });
+  await waitForColor(page, COLOR_AT_30_M);
+  const pendingResponses = deferTileResponses(host, 40);
+  await host.setLayers({ overlay: slowDay, contours });
+  await page.waitForFunction(() => !chartMap.isSourceLoaded("overlay"));
+  await host.setLayers({ overlay: VISIBILITY, contours });
+  await host.waitUntilDrawn();
+
+  pendingResponses.forEach((sendResponse) => sendResponse());
+  await host.waitUntilDrawn();
+
+  expect(await getPixelColor(page)).toBe(COLOR_AT_30_M);
 });
 
 test("reports the temperature range of the view", async ({ host }) => {
