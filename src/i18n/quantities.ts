@@ -92,3 +92,8 @@ export function markApproximate(quantity: Quantity, isApproximate = true): Quant
 export function joinQuantity({ value, unit }: Quantity): string {
   return t("common.quantity", { value, unit });
 }
+
+/** "48 MB", with a no-break space. */
+export function describeByteSize(sizeBytes: number): string {
+  return joinQuantity(formatByteSize(sizeBytes)).replace(" ", "\u00A0");
+}

@@ -1,6 +1,7 @@
 import { minBy } from "es-toolkit";
 import { getDistance } from "geolib";
 import { t } from "i18next";
+import { formatRoundedPosition } from "@/i18n/coordinates";
 import {
   containsPosition,
   getBoundingBoxCenter,
@@ -15,15 +16,8 @@ const MIN_WHOLE_DEGREE_SPAN = 2;
 type NamedPosition = Position & { name: string };
 
 function formatBoxCenter(box: BoundingBox): string {
-  const { lat, lon } = getBoundingBoxCenter(box);
   const decimalCount = getLongitudeSpan(box) < MIN_WHOLE_DEGREE_SPAN ? 1 : 0;
-  const formatAngle = (angle: number, hemisphere: "north" | "south" | "east" | "west") =>
-    t("offline.coordinate", {
-      degrees: Math.abs(angle).toFixed(decimalCount),
-      hemisphere: t(`common.hemispheres.${hemisphere}`),
-    });
-  const latitude = formatAngle(lat, lat < 0 ? "south" : "north");
-  return `${latitude}, ${formatAngle(lon, lon < 0 ? "west" : "east")}`;
+  return formatRoundedPosition(getBoundingBoxCenter(box), decimalCount);
 }
 
 function findCentralSiteName(box: BoundingBox, sites: readonly NamedPosition[]) {
@@ -34,7 +28,8 @@ function findCentralSiteName(box: BoundingBox, sites: readonly NamedPosition[]) 
 
 /** "Around Alligator Reef" or "Around 6° S, 129° E" */
 export function formatAreaName(box: BoundingBox, sites: readonly NamedPosition[]): string {
-  return t("offline.areaName", { place: findCentralSiteName(box, sites) ?? formatBoxCenter(box) });
+  const location = findCentralSiteName(box, sites) ?? formatBoxCenter(box);
+  return t("offline.areaName", { location });
 }
 
 /** "Alligator Reef" or "Around 6° S, 129° E" */

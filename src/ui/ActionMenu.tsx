@@ -1,7 +1,6 @@
 import { ListGroup } from "./ListGroup";
 import { ListRow, type ListRowProps } from "./ListRow";
 import { ModalSheet } from "./Sheet";
-import { SheetTitleBar } from "./SheetTitleBar";
 
 export interface MenuAction extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "color"> {
   onPress(): void;
@@ -17,8 +16,7 @@ interface ActionMenuProps {
 /** The sheet behind a "more" button. Choosing an action closes it. */
 export function ActionMenu({ title, subtitle, actions, onClose }: ActionMenuProps) {
   return (
-    <ModalSheet onClose={onClose}>
-      <SheetTitleBar title={title} subtitle={subtitle} onClose={onClose} />
+    <ModalSheet title={title} subtitle={subtitle} onClose={onClose}>
       <ListGroup>
         {actions.map((action) => (
           <ListRow

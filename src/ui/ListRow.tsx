@@ -5,6 +5,7 @@ import type { IconName } from "./iconSymbols";
 import { Text } from "./Text";
 import { SPACING, type ColorRole } from "./theme";
 import { Touchable } from "./Touchable";
+import { WrappingRow } from "./WrappingRow";
 
 export interface ListRowProps {
   title: string;
@@ -25,14 +26,14 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon && <Icon name={icon} color={color ?? "accent"} />}
-      <View style={styles.body}>
+      <WrappingRow style={styles.body}>
         <View style={styles.titles}>
           <Text color={color}>{title}</Text>
           {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
         </View>
         {value !== undefined && <Text variant="secondary">{value}</Text>}
         {accessory}
-      </View>
+      </WrappingRow>
       {hasChevron && <Icon name="chevronRight" size={20} color="textSecondary" />}
     </>
   );
@@ -57,14 +58,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  // The value wraps below the title on a narrow screen or at a large font scale.
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-  },
+  body: { flex: 1 },
   titles: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { SlideOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SheetTitleBar } from "./SheetTitleBar";
 import { FLOATING_SHADOW, RADII, SPACING, useTheme } from "./theme";
 import { useBackButton } from "./useBackButton";
 
@@ -20,6 +21,11 @@ const DRAG_FAILURE_OFFSETS: [left: number, right: number] = [-16, 16];
 
 interface SheetProps extends PropsWithChildren {
   onClose(): void;
+}
+
+interface ModalSheetProps extends SheetProps {
+  title: string;
+  subtitle?: string;
 }
 
 type DetentProps = Pick<
@@ -91,7 +97,7 @@ export function Sheet({ onClose, children, ...detentProps }: SheetProps & Detent
 }
 
 /** A sheet that dims and blocks the whole screen, native header included. */
-export function ModalSheet({ onClose, children }: SheetProps) {
+export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetProps) {
   const commonProps = useCommonSheetProps(onClose);
   const sheetRef = useRef<BottomSheetModal>(null);
   useEffect(() => sheetRef.current?.present(), []);
@@ -104,7 +110,10 @@ export function ModalSheet({ onClose, children }: SheetProps) {
       backdropComponent={Backdrop}
       onDismiss={onClose}
     >
-      <SheetContent>{children}</SheetContent>
+      <SheetContent>
+        <SheetTitleBar title={title} subtitle={subtitle} onClose={onClose} />
+        {children}
+      </SheetContent>
     </BottomSheetModal>
   );
 }

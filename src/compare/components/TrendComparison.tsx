@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsOffline } from "@/api/useIsOffline";
 import { formatShortDate, formatWeekdayDate } from "@/i18n/dates";
 import { DayAxis } from "@/sites/components/graphs/IndexAxes";
 import { HistoryPlaceholder } from "@/sites/components/HistoryPlaceholder";
@@ -7,7 +8,6 @@ import { getHistoryDate } from "@/sites/conditions/siteConditions";
 import { countValues, getAverage } from "@/sites/conditions/statistics";
 import { createIndexScale } from "@/sites/graphGeometry";
 import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
-import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Footnote } from "@/ui/Footnote";
@@ -22,7 +22,7 @@ import { ComparisonTable } from "./ComparisonTable";
 export function TrendComparison({ comparedSites }: { comparedSites: ComparedSite[] }) {
   const { t } = useTranslation();
   const { visibility, temperature } = useTableColumns();
-  const isOffline = useLoadStatus() === "offline";
+  const isOffline = useIsOffline();
   const indexScale = createIndexScale(HISTORY_DAY_COUNT, useGraphWidth());
   const [dayIndex, setDayIndex] = useState<number | null>(null);
 

@@ -33,6 +33,7 @@ export const common = {
   quantity: "{{value}} {{unit}}",
   approximate: "≈ {{value}}",
   coordinate: "{{degrees}}°{{minutes}}′ {{hemisphere}}",
+  roundedCoordinate: "{{degrees}}°\u00A0{{hemisphere}}",
   hemispheres: { north: "N", south: "S", east: "E", west: "W" },
   dates: {
     today: "today",

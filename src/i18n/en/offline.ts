@@ -4,8 +4,7 @@ export const offline = {
     cached: "Offline – showing cached data from {{date}}",
     empty: "Offline – no saved data yet",
   },
-  areaName: "Around {{place}}",
-  coordinate: "{{degrees}}°\u00A0{{hemisphere}}",
+  areaName: "Around {{location}}",
   storage: {
     title: "Offline storage",
     ofCap: "of {{cap}}",

@@ -4,8 +4,8 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 import type { BoundingBox } from "@core/geography";
-import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { AreaThumbnail } from "./AreaThumbnail";
 
 interface AreaRowProps extends PropsWithChildren {

@@ -2,15 +2,14 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
-import { formatNumber } from "@/i18n/quantities";
+import { formatNumber, describeByteSize } from "@/i18n/quantities";
 import { BYTES_PER_MB } from "@/i18n/units";
 import { useStores } from "@/services/storesContext";
 import { MAX_CACHE_CAP_MB, MIN_CACHE_CAP_MB } from "@/settings/settingsStore";
 import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import { formatSize } from "../formatSize";
-import { WrappingRow } from "./WrappingRow";
+import { WrappingRow } from "@/ui/WrappingRow";
 
 const CAP_STEP_MB = 100;
 
@@ -22,7 +21,7 @@ export function CacheCapControl() {
   const [draggedCapMB, setDraggedCapMB] = useState<number | null>(null);
   const isSlidingRef = useRef(false);
   const shownCapMB = draggedCapMB ?? cacheCapMB;
-  const shownCap = formatSize(shownCapMB * BYTES_PER_MB);
+  const shownCap = describeByteSize(shownCapMB * BYTES_PER_MB);
 
   async function confirmCap(capBytes: number): Promise<boolean> {
     await tileCache.indexLoaded;
@@ -31,8 +30,8 @@ export function CacheCapControl() {
     return services.dialogs.requestConfirmation({
       title: t("offline.storage.shrinkTitle"),
       message: t("offline.storage.shrinkMessage", {
-        size: formatSize(pinnedBytes),
-        cap: formatSize(capBytes),
+        size: describeByteSize(pinnedBytes),
+        cap: describeByteSize(capBytes),
       }),
       confirmLabel: t("offline.storage.shrinkConfirm"),
       cancelLabel: t("common.actions.cancel"),

@@ -2,14 +2,12 @@ import { useTranslation } from "react-i18next";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
 import { ModalSheet } from "@/ui/Sheet";
-import { SheetTitleBar } from "@/ui/SheetTitleBar";
 import { CacheCapControl } from "./CacheCapControl";
 
 export function CacheCapSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   return (
-    <ModalSheet onClose={onClose}>
-      <SheetTitleBar title={t("offline.storage.title")} onClose={onClose} />
+    <ModalSheet title={t("offline.storage.title")} onClose={onClose}>
       <ListGroup>
         <CacheCapControl />
       </ListGroup>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { useStores } from "@/services/storesContext";
+import { useSites } from "@/sites/hooks/useSites";
 import { playHapticTick } from "@/ui/haptics";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { Skeleton } from "@/ui/Skeleton";
@@ -20,9 +21,9 @@ interface DownloadFormProps {
 /** The estimate and the button that starts a download, or the reason why it is refused. */
 export function DownloadForm({ plan, onQueued, onZoomIn }: DownloadFormProps) {
   const { t } = useTranslation();
-  const stores = useStores();
-  const { isOffline } = useSnapshot(stores.connectivity.state);
-  const { sites } = useSnapshot(stores.sites.state);
+  const { regions } = useStores();
+  const isOffline = useIsOffline();
+  const sites = useSites();
 
   if (!plan) return <Skeleton height={240} />;
   if (plan.refusal) {
@@ -42,7 +43,7 @@ export function DownloadForm({ plan, onQueued, onZoomIn }: DownloadFormProps) {
         submitIcon="download"
         onSubmit={(name) => {
           playHapticTick();
-          onQueued(stores.regions.addRegion(plan, name));
+          onQueued(regions.addRegion(plan, name));
         }}
       />
     </>

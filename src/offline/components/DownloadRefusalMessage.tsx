@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { describeByteSize } from "@/i18n/quantities";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import type { IconName } from "@/ui/iconSymbols";
 import { ListGroup } from "@/ui/ListGroup";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { getLongitudeSpan, normalizeBoundingBox, type BoundingBox } from "@core/geography";
-import { formatSize } from "../formatSize";
 import { MAX_REGION_BYTES, type DownloadPlan, type DownloadRefusal } from "../regions/regionStore";
 import { CacheCapControl } from "./CacheCapControl";
 
@@ -48,8 +48,8 @@ export function DownloadRefusalMessage({ plan, refusal, onZoomIn }: DownloadRefu
         icon={REFUSAL_ICONS[refusal]}
         title={t(`offline.download.refusal.${refusal}.title`)}
         message={t(`offline.download.refusal.${refusal}.message`, {
-          size: formatSize(plan.estimatedBytes),
-          limit: formatSize(MAX_REGION_BYTES),
+          size: describeByteSize(plan.estimatedBytes),
+          limit: describeByteSize(MAX_REGION_BYTES),
         })}
       />
       {refusal === "tooLarge" && (

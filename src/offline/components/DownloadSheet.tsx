@@ -5,7 +5,6 @@ import { Button } from "@/ui/Button";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
 import { ModalSheet } from "@/ui/Sheet";
-import { SheetTitleBar } from "@/ui/SheetTitleBar";
 import { useDownloadPlan } from "../hooks/useDownloadPlan";
 import { useRegions } from "../hooks/useRegions";
 import { DownloadForm } from "./DownloadForm";
@@ -24,8 +23,7 @@ export function DownloadSheet({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <ModalSheet onClose={onClose}>
-      <SheetTitleBar title={t("offline.download.title")} onClose={onClose} />
+    <ModalSheet title={t("offline.download.title")} onClose={onClose}>
       {region ? (
         <ListGroup>
           <RegionRow region={region} />

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { formatShortDate } from "@/i18n/dates";
-import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
@@ -12,7 +11,7 @@ import type { DataDate } from "@core/dataDates";
 /** Renders nothing while the app is online. `date` is the day that the chart draws. */
 export function OfflineBadge({ date }: { date: DataDate | null }) {
   const { t } = useTranslation();
-  const { isOffline } = useSnapshot(useStores().connectivity.state);
+  const isOffline = useIsOffline();
   if (!isOffline) return null;
 
   return (

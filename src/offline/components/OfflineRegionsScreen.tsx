@@ -1,17 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "valtio";
+import { describeByteSize } from "@/i18n/quantities";
 import { returnToChart } from "@/navigation/returnToChart";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { ScrollScreen } from "@/ui/Screen";
 import { ModalSheet } from "@/ui/Sheet";
-import { SheetTitleBar } from "@/ui/SheetTitleBar";
 import { Skeleton } from "@/ui/Skeleton";
 import { StatusMessage } from "@/ui/StatusMessage";
-import { formatSize } from "../formatSize";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 import { useDownloadPlan } from "../hooks/useDownloadPlan";
-import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { DownloadForm } from "./DownloadForm";
 import { RegionSection } from "./RegionSection";
 import { StorageMeter } from "./StorageMeter";
@@ -25,7 +24,7 @@ function DownloadViewButton() {
   const closeSheet = () => setIsSheetOpen(false);
   const label =
     plan && plan.refusal !== "noData"
-      ? t("offline.download.titleWithSize", { size: formatSize(plan.estimatedBytes) })
+      ? t("offline.download.titleWithSize", { size: describeByteSize(plan.estimatedBytes) })
       : t("offline.download.title");
 
   return (
@@ -36,8 +35,7 @@ function DownloadViewButton() {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ModalSheet onClose={closeSheet}>
-          <SheetTitleBar title={t("offline.download.title")} onClose={closeSheet} />
+        <ModalSheet title={t("offline.download.title")} onClose={closeSheet}>
           <DownloadForm plan={plan} onQueued={closeSheet} onZoomIn={returnToChart} />
         </ModalSheet>
       )}

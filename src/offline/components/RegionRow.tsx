@@ -2,11 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSnapshot } from "valtio";
-import { formatByteSize } from "@/i18n/quantities";
+import { formatByteSize, describeByteSize } from "@/i18n/quantities";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
-import { formatSize } from "../formatSize";
 import { useRegionDownloads } from "../hooks/useRegionDownloads";
 import type { ListedRegion } from "../hooks/useRegions";
 import { isRegionBusy } from "../regions/offlineRegion";
@@ -52,7 +51,7 @@ export function RegionRow({ region }: { region: ListedRegion }) {
   const status = isDownloading
     ? t("offline.regions.progress", {
         saved: formatByteSize(progress.savedBytes).value,
-        expected: formatSize(progress.expectedBytes),
+        expected: describeByteSize(progress.expectedBytes),
       })
     : formatRegionStatus(region, region.status);
   // A sheet reports its dismissal after its animation, when the next one may already be open.

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useStores } from "@/services/storesContext";
 import { playHapticTick } from "@/ui/haptics";
 import { ModalSheet } from "@/ui/Sheet";
-import { SheetTitleBar } from "@/ui/SheetTitleBar";
 import type { OfflineRegion } from "../regions/offlineRegion";
 import { RegionNameForm } from "./RegionNameForm";
 
@@ -17,8 +16,7 @@ export function RenameRegionSheet({ region, onClose }: { region: OfflineRegion; 
   }
 
   return (
-    <ModalSheet onClose={onClose}>
-      <SheetTitleBar title={t("offline.menu.rename")} onClose={onClose} />
+    <ModalSheet title={t("offline.menu.rename")} onClose={onClose}>
       <RegionNameForm
         defaultName={region.name}
         submitLabel={t("common.actions.save")}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
-import { formatByteSize } from "@/i18n/quantities";
+import { formatByteSize, describeByteSize } from "@/i18n/quantities";
 import { BYTES_PER_MB } from "@/i18n/units";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
@@ -10,9 +10,8 @@ import { Card } from "@/ui/Card";
 import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { RADII, SPACING, useTheme } from "@/ui/theme";
-import { formatSize } from "../formatSize";
+import { WrappingRow } from "@/ui/WrappingRow";
 import { CacheCapSheet } from "./CacheCapSheet";
-import { WrappingRow } from "./WrappingRow";
 
 const BAR_HEIGHT = 8;
 
@@ -24,7 +23,7 @@ export function StorageMeter() {
   const capBytes = useSnapshot(settings.state).cacheCapMB * BYTES_PER_MB;
   const [isCapSheetOpen, setIsCapSheetOpen] = useState(false);
 
-  const cap = formatSize(capBytes);
+  const cap = describeByteSize(capBytes);
   const segments = [
     { name: "downloads", bytes: pinnedBytes, backgroundColor: colors.accent },
     { name: "viewed", bytes: totalBytes - pinnedBytes, backgroundColor: colors.accentMuted },
@@ -58,7 +57,7 @@ export function StorageMeter() {
           <View key={name} style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor }]} />
             <Text variant="caption" isTabular>
-              {t(`offline.storage.${name}`, { size: formatSize(bytes) })}
+              {t(`offline.storage.${name}`, { size: describeByteSize(bytes) })}
             </Text>
           </View>
         ))}

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSnapshot } from "valtio";
 import { formatShortDate, getLocalDate } from "@/i18n/dates";
+import { describeByteSize } from "@/i18n/quantities";
 import { useStores } from "@/services/storesContext";
+import { useSites } from "@/sites/hooks/useSites";
 import { ActionMenu } from "@/ui/ActionMenu";
 import type { BoundingBox } from "@core/geography";
 import { formatAreaName } from "../areaNames";
-import { formatSize } from "../formatSize";
 import { useAreaActions } from "../hooks/useAreaActions";
 import type { ViewedArea } from "../viewedAreas";
 import { AreaRow } from "./AreaRow";
@@ -16,8 +16,8 @@ const OVERVIEW_BOUNDS: BoundingBox = [-110, -60, 50, 65];
 
 export function ViewedAreaRow({ area }: { area: ViewedArea }) {
   const { t } = useTranslation();
-  const stores = useStores();
-  const { sites } = useSnapshot(stores.sites.state);
+  const { tileCache } = useStores();
+  const sites = useSites();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const bounds = area.bounds ?? OVERVIEW_BOUNDS;
@@ -25,10 +25,10 @@ export function ViewedAreaRow({ area }: { area: ViewedArea }) {
   const viewDate = getLocalDate(area.lastViewedAtMs);
   const status = t("offline.viewed.status", {
     date: viewDate === getLocalDate() ? t("common.dates.today") : formatShortDate(viewDate),
-    size: formatSize(area.bytes),
+    size: describeByteSize(area.bytes),
   });
   const { showAction, deleteAction } = useAreaActions(name, bounds, () =>
-    stores.tileCache.deleteTiles(area.tiles),
+    tileCache.deleteTiles(area.tiles),
   );
 
   return (

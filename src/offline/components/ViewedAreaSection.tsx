@@ -1,11 +1,11 @@
 import { sumBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { describeByteSize } from "@/i18n/quantities";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
-import { formatSize } from "../formatSize";
 import { useViewedAreas } from "../hooks/useViewedAreas";
 import { SectionHeader } from "./SectionHeader";
 import { ViewedAreaRow } from "./ViewedAreaRow";
@@ -21,7 +21,7 @@ export function ViewedAreaSection() {
   if (areas.length === 0) return null;
 
   async function clearAreas(): Promise<void> {
-    const size = formatSize(sumBy(areas, (area) => area.bytes));
+    const size = describeByteSize(sumBy(areas, (area) => area.bytes));
     const isConfirmed = await services.dialogs.requestConfirmation({
       title: t("offline.viewed.clearTitle"),
       message: t("offline.viewed.clearMessage", { size }),

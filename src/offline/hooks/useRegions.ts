@@ -1,4 +1,5 @@
 import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
 import type { OfflineRegion } from "../regions/offlineRegion";
@@ -10,8 +11,8 @@ export interface ListedRegion extends OfflineRegion {
 }
 
 export function useRegions(): ListedRegion[] {
-  const { regions, catalog, connectivity } = useStores();
-  const { isOffline } = useSnapshot(connectivity.state);
+  const { regions, catalog } = useStores();
+  const isOffline = useIsOffline();
   const latestLayers = listEntitledTileSets(useSnapshot(catalog.state).layers, useIsPremium());
   return useSnapshot(regions.state).regions.map((region) => ({
     ...region,

@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { formatShortDate } from "@/i18n/dates";
-import { formatSize } from "../formatSize";
+import { describeByteSize } from "@/i18n/quantities";
 import type { TileSet } from "../tileRanges";
 import { getRegionDate, isRegionOutdated, type OfflineRegion } from "./offlineRegion";
 
@@ -42,6 +42,6 @@ export function formatRegionDate(layers: readonly TileSet[]): string {
 export function formatRegionStatus(region: OfflineRegion, status: RegionStatus): string {
   return t(`offline.regions.status.${status}`, {
     date: formatRegionDate(region.layers),
-    size: formatSize(region.bytes),
+    size: describeByteSize(region.bytes),
   });
 }

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "valtio";
+import { describeByteSize } from "@/i18n/quantities";
 import { CacheCapControl } from "@/offline/components/CacheCapControl";
-import { formatSize } from "@/offline/formatSize";
 import { useStores } from "@/services/storesContext";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
@@ -15,7 +15,7 @@ export function OfflineStorageGroup() {
       <ListRow
         icon="download"
         title={t("offline.title")}
-        value={formatSize(totalBytes)}
+        value={describeByteSize(totalBytes)}
         hasChevron
         onPress={() => router.navigate("/offline")}
       />

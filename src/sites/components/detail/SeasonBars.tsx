@@ -14,6 +14,7 @@ import { MONTH_COUNT } from "@core/apiSchemas";
 import type { Series } from "@/sites/conditions/siteConditions";
 import { describeVisibility } from "@/sites/siteText";
 import { getVisibilityColors } from "@/sites/visibilityColors";
+import { WrappingRow } from "@/ui/WrappingRow";
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 52;
@@ -50,12 +51,12 @@ export function SeasonBars({ monthlyVisM }: { monthlyVisM: Series }) {
     >
       <View style={styles.bars}>{monthlyVisM.map(renderBar)}</View>
       <MonthAxis scale={indexScale} selectedIndex={monthIndex} />
-      <View style={styles.selection}>
+      <WrappingRow style={styles.selection}>
         <Text variant="secondary">{monthLabel}</Text>
         <Text variant="headline" isTabular>
           {visibilityText}
         </Text>
-      </View>
+      </WrappingRow>
     </GraphTouchArea>
   );
 }
@@ -64,11 +65,5 @@ const styles = StyleSheet.create({
   bars: { flexDirection: "row", alignItems: "flex-end", marginBottom: SPACING.xs },
   column: { flex: 1, padding: 1, borderWidth: 1.5, borderRadius: 8 },
   bar: { borderRadius: 5.5 },
-  selection: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    marginTop: SPACING.sm,
-  },
+  selection: { marginTop: SPACING.sm },
 });

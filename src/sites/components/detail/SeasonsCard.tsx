@@ -9,6 +9,7 @@ import { SPACING } from "@/ui/theme";
 import type { Series } from "@/sites/conditions/siteConditions";
 import { countValues } from "@/sites/conditions/statistics";
 import { describeClearestMonths } from "@/sites/siteText";
+import { WrappingRow } from "@/ui/WrappingRow";
 import { SeasonBars } from "./SeasonBars";
 
 function SeasonsPlaceholder({ isLoaded }: { isLoaded: boolean }) {
@@ -30,12 +31,12 @@ export function SeasonsCard({ monthlyVisM }: { monthlyVisM?: Series }) {
   const hasValues = monthlyVisM !== undefined && countValues(monthlyVisM) > 0;
   return (
     <Card>
-      <View style={styles.titleBar}>
+      <WrappingRow style={styles.titleBar}>
         <Text role="heading" variant="headline">
           {t("sites.seasons.title")}
         </Text>
         {hasValues && <Text variant="secondary">{describeClearestMonths(monthlyVisM)}</Text>}
-      </View>
+      </WrappingRow>
       {hasValues ? (
         <SeasonBars monthlyVisM={monthlyVisM} />
       ) : (
@@ -46,12 +47,5 @@ export function SeasonsCard({ monthlyVisM }: { monthlyVisM?: Series }) {
 }
 
 const styles = StyleSheet.create({
-  titleBar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: SPACING.md,
-    marginBottom: SPACING.sm,
-  },
+  titleBar: { alignItems: "baseline", columnGap: SPACING.md, marginBottom: SPACING.sm },
 });

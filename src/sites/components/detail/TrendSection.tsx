@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { formatDateAge, formatShortDate } from "@/i18n/dates";
 import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { useStores } from "@/services/storesContext";
 import { useUnits } from "@/settings/useUnits";
-import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { Card } from "@/ui/Card";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
@@ -26,7 +26,7 @@ interface TrendProps extends SiteConditions {
 function AgeNotice({ visibility, history }: SiteConditions) {
   const { t } = useTranslation();
   const { oldestCurrentDate } = useSnapshot(useStores().siteRefresher.state);
-  const isOffline = useLoadStatus() === "offline";
+  const isOffline = useIsOffline();
   if (!history) return null;
 
   if (isOffline) {

@@ -9,7 +9,6 @@ import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
 import { SectionTitle } from "@/ui/SectionTitle";
 import { ModalSheet } from "@/ui/Sheet";
-import { SheetTitleBar } from "@/ui/SheetTitleBar";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import type { ImportReport, WaypointLabel } from "@/sites/gpx/gpxImport";
@@ -54,8 +53,7 @@ export function ImportReportSheet({ report, onClose }: { report: ImportReport; o
   const skippedGroups = Object.values(groupBy(skipped, (waypoint) => waypoint.reason));
 
   return (
-    <ModalSheet onClose={onClose}>
-      <SheetTitleBar title={t("sites.import.added", { count: added.length })} onClose={onClose} />
+    <ModalSheet title={t("sites.import.added", { count: added.length })} onClose={onClose}>
       {added.length + skipped.length === 0 && (
         <InlineNotice icon="info">{t("sites.import.noWaypoints")}</InlineNotice>
       )}

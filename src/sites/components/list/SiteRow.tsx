@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { formatDistance, joinQuantity } from "@/i18n/quantities";
-import { useIsNarrowLayout } from "@/offline/hooks/useIsNarrowLayout";
 import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
@@ -20,6 +19,7 @@ import type { SiteConditions } from "@/sites/conditions/siteConditions";
 import { useSiteActions } from "@/sites/hooks/useSiteActions";
 import type { Site } from "@/sites/siteSchema";
 import { summarizeConditions } from "@/sites/siteSummary";
+import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { VisibilityBadge } from "./VisibilityBadge";
 

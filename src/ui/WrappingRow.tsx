@@ -1,10 +1,9 @@
-import type { PropsWithChildren } from "react";
-import { StyleSheet, View } from "react-native";
-import { SPACING } from "@/ui/theme";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { SPACING } from "./theme";
 
 /** Puts two children at opposite ends of a row, or on two lines when they do not fit. */
-export function WrappingRow({ children }: PropsWithChildren) {
-  return <View style={styles.row}>{children}</View>;
+export function WrappingRow({ style, ...props }: ViewProps) {
+  return <View style={[styles.row, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
