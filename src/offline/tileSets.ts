@@ -15,7 +15,7 @@ export function getMaxZoom(catalog: LayerCatalog, layerId: LayerId): number {
 export function listEntitledTileSets(
   layers: Snapshot<Layer[]>,
   isPremium: boolean,
-  lastDate?: DataDate | null,
+  lastDate?: DataDate,
 ): TileSet[] {
   return layers
     .filter((layer) => canUseLayer(layer.id, isPremium))

@@ -31,12 +31,11 @@ export interface DialogText {
 interface Confirmation extends DialogText {
   confirmLabel: string;
   cancelLabel: string;
-  isDestructive: boolean;
 }
 
 export interface Dialogs {
   showNotice(notice: DialogText): void;
-  /** Resolves to false when the user cancels or dismisses the dialog. */
+  /** Confirms a destructive action. Resolves to false when the user cancels or dismisses it. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
 }
 

@@ -15,11 +15,11 @@ export const browserDialogs: Dialogs = {
   showNotice(notice) {
     dialogQueue.push({ ...notice, buttons: [{ label: t("common.actions.ok") }] });
   },
-  requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }) {
+  requestConfirmation({ title, message, confirmLabel, cancelLabel }) {
     return new Promise((resolve) => {
       const buttons = [
         { label: cancelLabel, onPress: () => resolve(false) },
-        { label: confirmLabel, isDestructive, onPress: () => resolve(true) },
+        { label: confirmLabel, isDestructive: true, onPress: () => resolve(true) },
       ];
       dialogQueue.push({ title, message, buttons });
     });

@@ -41,7 +41,7 @@ export const offline = {
       ready: "{{date}} · {{size}} · Ready",
       outdated: "{{date}} · {{size}} · Out\u00A0of\u00A0date",
       queued: "Waiting to download",
-      awaitingSignal: "Waiting for a signal",
+      awaitingConnection: "Waiting for a signal",
       downloading: "Downloading",
       partial: "Incomplete · {{size}}",
       failed: "Download failed",
@@ -50,7 +50,7 @@ export const offline = {
     },
     deleteTitle: "Delete {{name}}?",
     deleteMessage: "You will need a signal to see this area again.",
-    noRoomMessage: "Raise the storage limit or delete another download, then try again.",
+    exceedsCapMessage: "Raise the storage limit or delete another download, then try again.",
   },
   viewed: {
     title: "Saved as you viewed them",
@@ -91,7 +91,7 @@ export const offline = {
         message:
           "It would take about {{size}}, and a download can be up to {{limit}}. Zoom in and try again.",
       },
-      noRoom: {
+      exceedsCap: {
         title: "Not enough room",
         message:
           "This view takes about {{size}}, which doesn’t fit beside your other downloads. Raise the limit or delete one.",

@@ -20,6 +20,7 @@ function createEvictionQueue() {
     const tile = popSortedTile(isProtected);
     if (tile) return tile;
 
+    // Reversing a stable sort evicts tiles with equal times in their insertion order.
     newestFirstTiles = [...tiles]
       .sort((left, right) => left.lastViewedAtMs - right.lastViewedAtMs)
       .reverse();

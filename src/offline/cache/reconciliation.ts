@@ -37,7 +37,8 @@ export async function reconcileIndex(context: ReconciliationContext): Promise<vo
     if (tile?.bytes === sizeBytes) return;
 
     // Files are written atomically, so one that the index never had is a complete tile.
-    const key = tile || wasIndexed || sizeBytes === 0 ? null : parseTilePath(filePath);
+    const isUnindexedTile = !tile && !wasIndexed && sizeBytes > 0;
+    const key = isUnindexedTile ? parseTilePath(filePath) : null;
     if (key && index.getTotalBytes() + sizeBytes <= getCapBytes()) {
       index.addTile(key, sizeBytes);
     } else {
@@ -70,7 +71,8 @@ export async function reconcileIndex(context: ReconciliationContext): Promise<vo
     for (const { kind, name } of entries) {
       if (kind === "directory" && (await reconcileDirectory(prefix + name))) remainingCount -= 1;
     }
-    return remainingCount === 0 && !isRoot && runExclusive(deleteEmptyDirectory, path);
+    if (isRoot || remainingCount > 0) return false;
+    return runExclusive(deleteEmptyDirectory, path);
   }
 
   await reconcileDirectory("");

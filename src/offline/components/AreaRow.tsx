@@ -11,7 +11,7 @@ import { AreaThumbnail } from "./AreaThumbnail";
 interface AreaRowProps extends PropsWithChildren {
   name: string;
   status: string;
-  hasProblem?: boolean;
+  hasError?: boolean;
   bounds: BoundingBox;
   thumbnailRevision?: number;
   /** A button at the end of the row, in place of the "more" icon. */
@@ -21,7 +21,7 @@ interface AreaRowProps extends PropsWithChildren {
 
 /** A downloaded region or a viewed area. `children` go between its name and its status. */
 export function AreaRow(props: AreaRowProps) {
-  const { name, status, hasProblem, bounds, thumbnailRevision, action, onPress, children } = props;
+  const { name, status, hasError, bounds, thumbnailRevision, action, onPress, children } = props;
   const thumbnailSize = useIsNarrowLayout() ? 40 : 56;
   return (
     <View style={styles.row}>
@@ -32,7 +32,7 @@ export function AreaRow(props: AreaRowProps) {
             {name}
           </Text>
           {children}
-          <Text variant="secondary" color={hasProblem ? "warning" : undefined} isTabular>
+          <Text variant="secondary" color={hasError ? "warning" : undefined} isTabular>
             {status}
           </Text>
         </View>

@@ -20,8 +20,8 @@ export function CacheCapControl() {
   const { cacheCapMB } = useSnapshot(settings.state);
   const [draggedCapMB, setDraggedCapMB] = useState<number | null>(null);
   const isSlidingRef = useRef(false);
-  const shownCapMB = draggedCapMB ?? cacheCapMB;
-  const shownCap = describeByteSize(shownCapMB * BYTES_PER_MB);
+  const displayedCapMB = draggedCapMB ?? cacheCapMB;
+  const displayedCap = describeByteSize(displayedCapMB * BYTES_PER_MB);
 
   async function confirmCap(capBytes: number): Promise<boolean> {
     await tileCache.indexLoaded;
@@ -35,7 +35,6 @@ export function CacheCapControl() {
       }),
       confirmLabel: t("offline.storage.shrinkConfirm"),
       cancelLabel: t("common.actions.cancel"),
-      isDestructive: true,
     });
   }
 
@@ -56,18 +55,18 @@ export function CacheCapControl() {
       <WrappingRow>
         <Text>{t("offline.storage.limit")}</Text>
         <Text variant="secondary" isTabular>
-          {shownCap}
+          {displayedCap}
         </Text>
       </WrappingRow>
       <View style={styles.track}>
         <Text variant="caption">{formatNumber(MIN_CACHE_CAP_MB, 0)}</Text>
         <Slider
           accessibilityLabel={t("offline.storage.limit")}
-          aria-valuetext={shownCap}
+          aria-valuetext={displayedCap}
           minimumValue={MIN_CACHE_CAP_MB}
           maximumValue={MAX_CACHE_CAP_MB}
           step={CAP_STEP_MB}
-          value={shownCapMB}
+          value={displayedCapMB}
           onSlidingStart={() => (isSlidingRef.current = true)}
           onValueChange={handleValueChange}
           onSlidingComplete={commitCap}

@@ -7,10 +7,10 @@ import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { formatRegionDate } from "../regions/regionStatus";
-import type { DownloadPlan } from "../regions/regionStore";
+import type { RegionPlan } from "../regions/regionStore";
 import { AreaThumbnail } from "./AreaThumbnail";
 
-export function DownloadEstimate({ plan }: { plan: DownloadPlan }) {
+export function DownloadEstimate({ plan }: { plan: RegionPlan }) {
   const { t } = useTranslation();
   const layerNames = plan.layers.map(({ layerId }) =>
     layerId === "bathy" ? t("offline.download.depth") : t(`common.layerNames.${layerId}`),

@@ -6,13 +6,13 @@ import { playHapticTick } from "@/ui/haptics";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { Skeleton } from "@/ui/Skeleton";
 import { suggestRegionName } from "../areaNames";
-import type { DownloadPlan } from "../regions/regionStore";
+import type { RegionPlan } from "../regions/regionStore";
 import { DownloadEstimate } from "./DownloadEstimate";
 import { DownloadRefusalMessage } from "./DownloadRefusalMessage";
 import { RegionNameForm } from "./RegionNameForm";
 
 interface DownloadFormProps {
-  plan: DownloadPlan | null;
+  plan: RegionPlan | null;
   onQueued(regionId: string): void;
   /** Called after the user has accepted the prompt to zoom in. */
   onZoomIn(): void;

@@ -6,13 +6,13 @@ import type { IconName } from "@/ui/iconSymbols";
 import { ListGroup } from "@/ui/ListGroup";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { getLongitudeSpan, normalizeBoundingBox, type BoundingBox } from "@core/geography";
-import { MAX_REGION_BYTES, type DownloadPlan, type DownloadRefusal } from "../regions/regionStore";
+import { MAX_REGION_BYTES, type RegionPlan, type DownloadRefusal } from "../regions/regionStore";
 import { CacheCapControl } from "./CacheCapControl";
 
 const REFUSAL_ICONS: Record<DownloadRefusal, IconName> = {
   noData: "offline",
   tooLarge: "zoomIn",
-  noRoom: "storage",
+  exceedsCap: "storage",
 };
 
 function getCentralHalf(box: BoundingBox): BoundingBox {
@@ -28,7 +28,7 @@ function getCentralHalf(box: BoundingBox): BoundingBox {
 }
 
 interface DownloadRefusalMessageProps {
-  plan: DownloadPlan;
+  plan: RegionPlan;
   refusal: DownloadRefusal;
   onZoomIn(): void;
 }
@@ -55,7 +55,7 @@ export function DownloadRefusalMessage({ plan, refusal, onZoomIn }: DownloadRefu
       {refusal === "tooLarge" && (
         <Button label={t("offline.download.zoomIn")} onPress={zoomChartIn} />
       )}
-      {refusal === "noRoom" && (
+      {refusal === "exceedsCap" && (
         <ListGroup>
           <CacheCapControl />
         </ListGroup>

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useRegionPlan } from "@/offline/hooks/useRegionPlan";
 import { Button } from "@/ui/Button";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
 import { ModalSheet } from "@/ui/Sheet";
-import { useDownloadPlan } from "../hooks/useDownloadPlan";
 import { useRegions } from "../hooks/useRegions";
 import { DownloadForm } from "./DownloadForm";
 import { RegionRow } from "./RegionRow";
@@ -13,7 +13,7 @@ import { RegionRow } from "./RegionRow";
 /** "Download this view" over the chart. It follows the download until the user closes it. */
 export function DownloadSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const plan = useDownloadPlan();
+  const plan = useRegionPlan();
   const [regionId, setRegionId] = useState<string | null>(null);
   const region = useRegions().find(({ id }) => id === regionId);
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSnapshot } from "valtio";
 import { describeByteSize } from "@/i18n/quantities";
 import { returnToChart } from "@/navigation/returnToChart";
+import { useRegionPlan } from "@/offline/hooks/useRegionPlan";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { ScrollScreen } from "@/ui/Screen";
@@ -10,7 +11,6 @@ import { ModalSheet } from "@/ui/Sheet";
 import { Skeleton } from "@/ui/Skeleton";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
-import { useDownloadPlan } from "../hooks/useDownloadPlan";
 import { DownloadForm } from "./DownloadForm";
 import { RegionSection } from "./RegionSection";
 import { StorageMeter } from "./StorageMeter";
@@ -18,7 +18,7 @@ import { ViewedAreaSection } from "./ViewedAreaSection";
 
 function DownloadViewButton() {
   const { t } = useTranslation();
-  const plan = useDownloadPlan();
+  const plan = useRegionPlan();
   const isNarrow = useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);

@@ -9,7 +9,7 @@ import { IconButton } from "@/ui/IconButton";
 import { useRegionDownloads } from "../hooks/useRegionDownloads";
 import type { ListedRegion } from "../hooks/useRegions";
 import { isRegionBusy } from "../regions/offlineRegion";
-import { formatRegionStatus, isProblemStatus } from "../regions/regionStatus";
+import { formatRegionStatus, isErrorStatus } from "../regions/regionStatus";
 import { AreaRow } from "./AreaRow";
 import { DownloadProgressBar } from "./DownloadProgressBar";
 import { RegionMenu } from "./RegionMenu";
@@ -27,7 +27,7 @@ function RegionAction({ region }: { region: ListedRegion }) {
         icon="close"
         color="textSecondary"
         label={t("offline.regions.cancelNamed", { name })}
-        onPress={() => regions.cancelDownload(id)}
+        onPress={() => regions.cancelRegion(id)}
         style={styles.cancelButton}
       />
     );
@@ -63,7 +63,7 @@ export function RegionRow({ region }: { region: ListedRegion }) {
       <AreaRow
         name={region.name}
         status={status}
-        hasProblem={isProblemStatus(region.status)}
+        hasError={isErrorStatus(region.status)}
         bounds={region.bbox}
         thumbnailRevision={region.bytes}
         action={region.status !== "ready" && <RegionAction region={region} />}

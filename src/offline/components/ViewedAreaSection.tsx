@@ -17,7 +17,7 @@ export function ViewedAreaSection() {
   const { t } = useTranslation();
   const { tileCache, services } = useStores();
   const areas = useViewedAreas();
-  const [shownCount, setShownCount] = useState(AREAS_PER_PAGE);
+  const [visibleAreaCount, setVisibleAreaCount] = useState(AREAS_PER_PAGE);
   if (areas.length === 0) return null;
 
   async function clearAreas(): Promise<void> {
@@ -27,7 +27,6 @@ export function ViewedAreaSection() {
       message: t("offline.viewed.clearMessage", { size }),
       confirmLabel: t("offline.viewed.clear"),
       cancelLabel: t("common.actions.cancel"),
-      isDestructive: true,
     });
     if (isConfirmed) await tileCache.deleteTiles(tileCache.listUnpinnedTiles());
   }
@@ -43,14 +42,14 @@ export function ViewedAreaSection() {
         />
       </SectionHeader>
       <ListGroup>
-        {areas.slice(0, shownCount).map((area) => (
+        {areas.slice(0, visibleAreaCount).map((area) => (
           <ViewedAreaRow key={area.id} area={area} />
         ))}
-        {areas.length > shownCount && (
+        {areas.length > visibleAreaCount && (
           <ListRow
             title={t("offline.viewed.showMore")}
             color="accent"
-            onPress={() => setShownCount(shownCount + AREAS_PER_PAGE)}
+            onPress={() => setVisibleAreaCount(visibleAreaCount + AREAS_PER_PAGE)}
           />
         )}
       </ListGroup>

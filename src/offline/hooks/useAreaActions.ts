@@ -28,7 +28,6 @@ export function useAreaActions(name: string, bounds: BoundingBox, deleteArea: ()
         message: t("offline.regions.deleteMessage"),
         confirmLabel: t("common.actions.delete"),
         cancelLabel: t("common.actions.cancel"),
-        isDestructive: true,
       });
       if (isConfirmed) await deleteArea();
     },

@@ -6,20 +6,20 @@ export function useRegionDownloads() {
   const { t } = useTranslation();
   const { regions, services } = useStores();
 
-  function showNoRoomNotice(): void {
+  function showCapNotice(): void {
     services.dialogs.showNotice({
-      title: t("offline.download.refusal.noRoom.title"),
-      message: t("offline.regions.noRoomMessage"),
+      title: t("offline.download.refusal.exceedsCap.title"),
+      message: t("offline.regions.exceedsCapMessage"),
     });
   }
 
   function updateRegions(regionIds: string[]): void {
     const queueResults = regionIds.map(regions.updateRegion);
-    if (queueResults.includes(false)) showNoRoomNotice();
+    if (queueResults.includes(false)) showCapNotice();
   }
 
   function retryRegion(regionId: string): void {
-    if (!regions.retryRegion(regionId)) showNoRoomNotice();
+    if (!regions.retryRegion(regionId)) showCapNotice();
   }
 
   return { updateRegions, retryRegion };

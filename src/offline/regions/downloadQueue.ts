@@ -6,7 +6,7 @@ import type { TileLoader } from "../tiles/tileLoader";
 import type { OfflineRegion, RegionList } from "./offlineRegion";
 import { deleteUnpinnedTiles, getStoredState, measureRegion, pinRegions } from "./regionStorage";
 import { listRegionKeys } from "./regionTiles";
-import { downloadMissingTiles, type DownloadProgress } from "./tileDownload";
+import { downloadMissingTiles, type RegionProgress } from "./tileDownload";
 
 export interface DownloadQueueDependencies extends Pick<BaseStores, "connectivity" | "signal"> {
   state: RegionList;
@@ -19,7 +19,7 @@ export interface DownloadQueueDependencies extends Pick<BaseStores, "connectivit
 export function createDownloadQueue(dependencies: DownloadQueueDependencies) {
   const { state, connectivity, tileCache, tileFetcher, tileLoader } = dependencies;
   /** The progress of the region whose state is `downloading`. */
-  const progress = proxy<DownloadProgress>({ fraction: 0, savedBytes: 0, expectedBytes: 0 });
+  const progress = proxy<RegionProgress>({ fraction: 0, savedBytes: 0, expectedBytes: 0 });
   let activeDownload: { region: OfflineRegion; controller: AbortController } | null = null;
   /** The region whose download lost the connection. It is queued again when that returns. */
   let interruptedRegion: OfflineRegion | null = null;

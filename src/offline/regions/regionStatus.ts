@@ -4,16 +4,16 @@ import { describeByteSize } from "@/i18n/quantities";
 import type { TileSet } from "../tileRanges";
 import { getRegionDate, isRegionOutdated, type OfflineRegion } from "./offlineRegion";
 
-const PROBLEM_STATUSES = ["partial", "failed", "storageFull", "updateFailed"] as const;
+const ERROR_STATUSES = ["partial", "failed", "storageFull", "updateFailed"] as const;
 
 /** What the user is told about a region. */
 export type RegionStatus =
   | "ready"
   | "outdated"
   | "queued"
-  | "awaitingSignal"
+  | "awaitingConnection"
   | "downloading"
-  | (typeof PROBLEM_STATUSES)[number];
+  | (typeof ERROR_STATUSES)[number];
 
 export function getRegionStatus(
   region: OfflineRegion,
@@ -22,7 +22,7 @@ export function getRegionStatus(
 ): RegionStatus {
   const { state } = region;
   if (state === "downloading") return state;
-  if (state === "queued") return isOffline ? "awaitingSignal" : state;
+  if (state === "queued") return isOffline ? "awaitingConnection" : state;
   if (state === "complete" && !region.pendingLayers) {
     return isRegionOutdated(region, latestLayers) ? "outdated" : "ready";
   }
@@ -30,8 +30,8 @@ export function getRegionStatus(
   return state === "complete" ? "updateFailed" : state;
 }
 
-export function isProblemStatus(status: RegionStatus): boolean {
-  return PROBLEM_STATUSES.some((problemStatus) => problemStatus === status);
+export function isErrorStatus(status: RegionStatus): boolean {
+  return ERROR_STATUSES.some((errorStatus) => errorStatus === status);
 }
 
 export function formatRegionDate(layers: readonly TileSet[]): string {

@@ -12,14 +12,14 @@ import {
 } from "./regionTiles";
 
 /** A region holds its earlier tiles as well as the new ones until an update is complete. */
-export function listHeldLayers({ layers, pendingLayers }: OfflineRegion): TileSet[] {
+export function listPinnedLayers({ layers, pendingLayers }: OfflineRegion): TileSet[] {
   return uniqWith([...layers, ...(pendingLayers ?? [])], isEqual);
 }
 
 export function pinRegions(tileCache: TileCache, regions: readonly OfflineRegion[]): void {
   tileCache.setRegions(
     regions.map(({ bbox }) => [...bbox]),
-    regions.flatMap((region) => listRegionRanges(region, listHeldLayers(region))),
+    regions.flatMap((region) => listRegionRanges(region, listPinnedLayers(region))),
   );
 }
 
@@ -43,8 +43,8 @@ export function getStoredState(tileCache: TileCache, area: RegionArea, layers: r
 
 /** Sets the region's size and state from the tiles that are cached. */
 export function measureRegion(tileCache: TileCache, region: OfflineRegion): void {
-  const heldKeys = listRegionKeys(region, listHeldLayers(region));
-  region.bytes = sumBy(heldKeys, (key) => tileCache.findTile(key)?.bytes ?? 0);
+  const pinnedKeys = listRegionKeys(region, listPinnedLayers(region));
+  region.bytes = sumBy(pinnedKeys, (key) => tileCache.findTile(key)?.bytes ?? 0);
   region.state = getStoredState(tileCache, region, region.layers);
 }
 
@@ -62,8 +62,11 @@ export function estimateRequiredBytes(
   function countBytes(area: RegionArea, layers: readonly TileSet[], willDownload: boolean): number {
     return sumBy(listRegionKeys(area, layers), (key) => {
       const path = formatTilePath(key);
+      if (countedPaths.has(path)) return 0;
+
       const expectedBytes = willDownload ? ESTIMATED_TILE_BYTES[key.layerId] : 0;
-      const bytes = countedPaths.has(path) ? 0 : (tileCache.findTile(key)?.bytes ?? expectedBytes);
+      const bytes = tileCache.findTile(key)?.bytes ?? expectedBytes;
+      // A tile that an idle region lacks still counts for a later region that will download it.
       if (bytes > 0) countedPaths.add(path);
       return bytes;
     });
@@ -71,6 +74,6 @@ export function estimateRequiredBytes(
 
   return (
     countBytes(download.area, download.layers, true) +
-    sumBy(regions, (region) => countBytes(region, listHeldLayers(region), isRegionBusy(region)))
+    sumBy(regions, (region) => countBytes(region, listPinnedLayers(region), isRegionBusy(region)))
   );
 }

@@ -10,7 +10,7 @@ import { getRegionDate, isRegionBusy, type OfflineRegion } from "./offlineRegion
 import {
   deleteUnpinnedTiles,
   estimateRequiredBytes,
-  listHeldLayers,
+  listPinnedLayers,
   measureRegion,
   pinRegions,
 } from "./regionStorage";
@@ -18,9 +18,9 @@ import { estimateRegionBytes, getRegionArea, type RegionArea } from "./regionTil
 
 export const MAX_REGION_BYTES = 200 * BYTES_PER_MB;
 
-export type DownloadRefusal = "noData" | "tooLarge" | "noRoom";
+export type DownloadRefusal = "noData" | "tooLarge" | "exceedsCap";
 
-export interface DownloadPlan {
+export interface RegionPlan {
   area: RegionArea;
   layers: TileSet[];
   estimatedBytes: number;
@@ -45,10 +45,10 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   function findRefusal(area: RegionArea, layers: TileSet[]): DownloadRefusal | null {
     if (getRegionDate(layers) === null) return "noData";
     if (estimateRegionBytes(area, layers) > MAX_REGION_BYTES) return "tooLarge";
-    return fitsWithinCap(area, layers) ? null : "noRoom";
+    return fitsWithinCap(area, layers) ? null : "exceedsCap";
   }
 
-  function planDownload(view: Viewport): DownloadPlan {
+  function planRegion(view: Viewport): RegionPlan {
     const area = getRegionArea(view);
     const layers = listLatestLayers();
     const estimatedBytes = estimateRegionBytes(area, layers);
@@ -56,7 +56,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   }
 
   /** Queues a new region and returns its id. */
-  function addRegion({ area, layers, refusal }: DownloadPlan, name: string): string {
+  function addRegion({ area, layers, refusal }: RegionPlan, name: string): string {
     if (refusal) throw new Error(`plan.refusal must be null, received ${refusal}`);
 
     const region = proxy<OfflineRegion>({
@@ -112,7 +112,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   }
 
   /** Undoes the request that queued the region. Tiles that have arrived stay in the cache. */
-  function cancelDownload(regionId: string): void {
+  function cancelRegion(regionId: string): void {
     const region = findRegion(regionId);
     if (!region || !isRegionBusy(region)) return;
     if (region.isNew) return removeRegion(region);
@@ -133,7 +133,7 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     const region = findRegion(regionId);
     if (!region) return;
     removeRegion(region);
-    await deleteUnpinnedTiles(tileCache, region, listHeldLayers(region));
+    await deleteUnpinnedTiles(tileCache, region, listPinnedLayers(region));
   }
 
   function measureIdleRegions(): void {
@@ -157,11 +157,11 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
   return {
     state,
     progress,
-    planDownload,
+    planRegion,
     addRegion,
     updateRegion,
     retryRegion,
-    cancelDownload,
+    cancelRegion,
     renameRegion,
     deleteRegion,
     measureIdleRegions,

@@ -12,7 +12,7 @@ const MAX_CONCURRENT_TILES = 4;
 /** Most important first, for a download that the connection cuts short. */
 const LAYER_ORDER: LayerId[] = ["vis", "sst", "currents", "chl", "bathy", "truecolor"];
 
-export interface DownloadProgress {
+export interface RegionProgress {
   /** The share of the tiles that have been requested or were already cached, from 0 to 1. */
   fraction: number;
   savedBytes: number;
@@ -25,7 +25,7 @@ interface TileDownload {
   tileFetcher: TileFetcher;
   keys: TileKey[];
   signal: AbortSignal;
-  onProgress(progress: DownloadProgress): void;
+  onProgress(progress: RegionProgress): void;
 }
 
 /** Fetches the tiles of `keys` that are not cached. It stops early when one cannot be stored. */
@@ -58,6 +58,7 @@ export async function downloadMissingTiles(download: TileDownload) {
     savedBytes += getCachedBytes(key);
     remainingBytes -= ESTIMATED_TILE_BYTES[key.layerId];
     remainingCount -= 1;
+    // After a lost connection the remaining tiles fail at once, which must not fill the bar.
     if (result?.status !== "failed") reportProgress();
   }
 

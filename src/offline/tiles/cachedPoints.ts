@@ -21,7 +21,7 @@ export interface CachedPoint {
 }
 
 interface CachedPointOptions {
-  pickedDate?: DataDate | null;
+  pickedDate?: DataDate;
   layerIds?: readonly ValueLayerId[];
 }
 
@@ -68,15 +68,14 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
 
   async function readCachedPoint(
     position: Position,
-    options: CachedPointOptions = {},
+    { pickedDate, layerIds = VALUE_LAYER_IDS }: CachedPointOptions = {},
   ): Promise<CachedPoint> {
     await tileCache.indexLoaded;
-    const pickedDate = options.pickedDate ?? undefined;
     const cells: PointCells = {};
     const coarseLayerIds: ValueLayerId[] = [];
     const uncachedLayerIds: ValueLayerId[] = [];
 
-    for (const layerId of options.layerIds ?? VALUE_LAYER_IDS) {
+    for (const layerId of layerIds) {
       if (!canUseLayer(layerId, premium.state.isPremium)) continue;
       const reading = await readLayerCell(layerId, position, pickedDate);
       if (!reading) {

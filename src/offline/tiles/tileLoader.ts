@@ -68,10 +68,10 @@ export function createTileLoader(dependencies: TileLoaderDependencies) {
 
     const controller = new AbortController();
     replacementsByPath.set(path, controller);
-    const hasArrived = await fetchScreenTile(key, controller.signal);
+    const isFetched = await fetchScreenTile(key, controller.signal);
     if (controller.signal.aborted) return;
     replacementsByPath.delete(path);
-    if (hasArrived) scheduleRevision();
+    if (isFetched) scheduleRevision();
   }
 
   /** Never rejects. A cached ancestor is returned at once, while the tile itself is fetched. */

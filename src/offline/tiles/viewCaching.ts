@@ -17,7 +17,7 @@ interface ViewCachingDependencies extends Pick<BaseStores, "catalog" | "connecti
 
 interface SettledView {
   view: Viewport;
-  pickedDate?: DataDate | null;
+  pickedDate?: DataDate;
 }
 
 /** Protects the settled view from eviction, and caches every layer of its readout. */
@@ -55,7 +55,7 @@ export function createViewCaching(dependencies: ViewCachingDependencies) {
     prefetchValueTiles(keys);
   }
 
-  function setSettledView(view: Viewport, pickedDate?: DataDate | null): void {
+  function setSettledView(view: Viewport, pickedDate?: DataDate): void {
     settledView = { view, pickedDate };
     cacheSettledView();
   }

@@ -7,18 +7,14 @@ export const phoneDialogs: Dialogs = {
     Alert.alert(title, message, [{ text: t("common.actions.ok") }]);
   },
 
-  requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }) {
+  requestConfirmation({ title, message, confirmLabel, cancelLabel }) {
     return new Promise((resolve) => {
       Alert.alert(
         title,
         message,
         [
           { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
-          {
-            text: confirmLabel,
-            style: isDestructive ? "destructive" : "default",
-            onPress: () => resolve(true),
-          },
+          { text: confirmLabel, style: "destructive", onPress: () => resolve(true) },
         ],
         // Android dismisses an alert on Back, on a tap outside it, and when another one opens.
         { cancelable: true, onDismiss: () => resolve(false) },

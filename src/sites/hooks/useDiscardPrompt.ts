@@ -15,7 +15,6 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): void {
       message: t("sites.form.discardMessage"),
       confirmLabel: t("sites.form.discard"),
       cancelLabel: t("sites.form.keepEditing"),
-      isDestructive: true,
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });

@@ -24,7 +24,6 @@ export function useSiteActions(site: Site) {
       message: t("sites.deletion.message"),
       confirmLabel: t("common.actions.delete"),
       cancelLabel: t("common.actions.cancel"),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
 

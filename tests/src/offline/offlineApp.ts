@@ -91,7 +91,7 @@ export async function startOfflineApp(services = createTestServices()) {
     },
     /** Returns the region's live state. */
     queueDownload(view) {
-      stores.regions.addRegion(stores.regions.planDownload(view), "Test region");
+      stores.regions.addRegion(stores.regions.planRegion(view), "Test region");
       return stores.regions.state.regions.at(-1);
     },
     async download(view) {

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { sumBy } from "es-toolkit";
 import * as fc from "fast-check";
-import { listHeldLayers } from "@/offline/regions/regionStorage";
+import { listPinnedLayers } from "@/offline/regions/regionStorage";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
 import { addDays } from "@core/dataDates";
 import { normalizeBoundingBox } from "@core/geography";
@@ -22,11 +22,11 @@ const viewArbitrary = fc
 const ACTIONS = {
   view: (app, { view }) => app.viewCaching.setSettledView(view),
   download(app, { view }) {
-    if (!app.regions.planDownload(view).refusal) app.queueDownload(view);
+    if (!app.regions.planRegion(view).refusal) app.queueDownload(view);
   },
   delete: (app, { regionId }) => app.regions.deleteRegion(regionId),
   retry: (app, { regionId }) => app.regions.retryRegion(regionId),
-  cancel: (app, { regionId }) => app.regions.cancelDownload(regionId),
+  cancel: (app, { regionId }) => app.regions.cancelRegion(regionId),
   async update(app, { regionId }) {
     await app.publishDate(addDays(app.server.layers[0].latestDate, 1));
     app.regions.updateRegion(regionId);
@@ -59,7 +59,7 @@ function expectTotalWithinCap(app) {
 
 function expectIndexToMatchDisk({ regions, tileCache, files, getDiskBytes }) {
   const pinnedTiles = regions.state.regions
-    .flatMap((region) => listRegionKeys(region, listHeldLayers(region)))
+    .flatMap((region) => listRegionKeys(region, listPinnedLayers(region)))
     .flatMap((key) => tileCache.findTile(key) ?? []);
   const indexedSizes = [...pinnedTiles, ...tileCache.listUnpinnedTiles()]
     .filter(({ bytes }) => bytes > 0)

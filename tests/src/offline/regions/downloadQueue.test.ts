@@ -56,7 +56,7 @@ describe("a download", () => {
     const region = await startStalledDownload();
     app.queueDownload(SINAI_VIEW);
 
-    app.regions.cancelDownload(region.id);
+    app.regions.cancelRegion(region.id);
     await runPendingWork();
 
     expect(listStates()).toEqual(["complete"]);
@@ -163,7 +163,7 @@ describe("an update", () => {
     overrideResponse(app.server, "vis/2027-01-09/4/", new Promise(() => undefined));
     await updateToNextDate(region);
 
-    app.regions.cancelDownload(region.id);
+    app.regions.cancelRegion(region.id);
 
     expect([region.state, getRegionDate(region.layers)]).toEqual(["complete", "2027-01-08"]);
   });

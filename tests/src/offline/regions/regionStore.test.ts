@@ -24,15 +24,15 @@ function serveLargeTiles(sizeBytes) {
   app.server.getTileBytes = () => tileBytes;
 }
 
-describe("planDownload", () => {
+describe("planRegion", () => {
   function listPlannedKeys(view, layerId) {
-    const { area, layers } = app.regions.planDownload(view);
+    const { area, layers } = app.regions.planRegion(view);
     return listRegionKeys(area, layers).filter((key) => key.layerId === layerId);
   }
 
   it("estimates the tile count times a constant per layer", () => {
     // Five tiles of visibility and eight of bathymetry.
-    expect(app.regions.planDownload(KEYS_VIEW).estimatedBytes).toBe(1_170_000);
+    expect(app.regions.planRegion(KEYS_VIEW).estimatedBytes).toBe(1_170_000);
   });
 
   it.each([
@@ -55,15 +55,15 @@ describe("planDownload", () => {
   });
 
   it("estimates a box across 180° like one of the same 6° across the prime meridian", () => {
-    const { estimatedBytes } = app.regions.planDownload({ bounds: [-4, -19, 2, -16], zoom: 6 });
+    const { estimatedBytes } = app.regions.planRegion({ bounds: [-4, -19, 2, -16], zoom: 6 });
 
-    expect(app.regions.planDownload(FIJI_VIEW).estimatedBytes).toBe(estimatedBytes);
+    expect(app.regions.planRegion(FIJI_VIEW).estimatedBytes).toBe(estimatedBytes);
   });
 
   it("refuses a region over 200 MB", () => {
     const view = { bounds: [-180, -85, 180, 85], zoom: 4 };
 
-    expect(app.regions.planDownload(view).refusal).toBe("tooLarge");
+    expect(app.regions.planRegion(view).refusal).toBe("tooLarge");
   });
 
   it("refuses a region that does not fit beside the others", async () => {
@@ -71,13 +71,13 @@ describe("planDownload", () => {
     serveLargeTiles(16 * MB);
     await app.download(KEYS_VIEW);
 
-    expect(app.regions.planDownload(SINAI_VIEW).refusal).toBe("noRoom");
+    expect(app.regions.planRegion(SINAI_VIEW).refusal).toBe("exceedsCap");
   });
 
   it("refuses a region before the server has published visibility", async () => {
     await app.publishDate(null);
 
-    expect(app.regions.planDownload(KEYS_VIEW).refusal).toBe("noData");
+    expect(app.regions.planRegion(KEYS_VIEW).refusal).toBe("noData");
   });
 });
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 const readPoint = (options) => app.cachedPoints.readCachedPoint(ALLIGATOR_REEF, options);
 
-async function settleView(pickedDate = null) {
+async function settleView(pickedDate = undefined) {
   app.viewCaching.setSettledView(KEYS_VIEW, pickedDate);
   await runPendingWork();
 }

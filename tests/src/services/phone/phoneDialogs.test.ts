@@ -8,7 +8,6 @@ function showConfirmation() {
     message: "Its history is removed too.",
     confirmLabel: "Delete",
     cancelLabel: "Cancel",
-    isDestructive: true,
   });
   const [, , buttons, options] = alertSpy.mock.lastCall;
   return { answer, buttons, options };
