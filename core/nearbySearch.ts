@@ -9,7 +9,7 @@ import { getCellCenter, getCellsPerDegree, locateCell, type CellLocation } from 
 import type { ValueTile } from "./valueTile";
 import { estimateVisibilityM } from "./visibility";
 
-const SEARCH_RADIUS_M = 25_000;
+export const SEARCH_RADIUS_M = 25_000;
 const MIN_IMPROVEMENT_M = 2;
 const TIE_TOLERANCE_M = 1;
 

@@ -1,6 +1,3 @@
-/** Text that floats over the chart grows less with the font scale, or it would hide the chart. */
-export const MAX_FLOATING_FONT_SCALE = 1.3;
-
 export const CONTROL_SIZE = 48;
 
 /** Keeps the floating panels from stretching across a tablet. */

@@ -1,9 +1,10 @@
 import { formatLength, joinQuantity } from "@/i18n/quantities";
 import type { UnitSystem } from "@/i18n/units";
 import type { ActiveLayersState } from "@/layers/activeLayers";
+import { findMaxZoom } from "@/layers/layerCatalog";
 import type { Layer } from "@core/apiSchemas";
 import type { ChartLayers } from "@core/chartMessages";
-import { LAYER_DEFINITIONS, type LayerId } from "@core/layers";
+import type { LayerId } from "@core/layers";
 import { CONTOUR_LEVELS_M } from "@core/visibility";
 
 interface PageLayerInputs
@@ -19,8 +20,7 @@ interface PageLayerInputs
 
 export function buildPageLayers(inputs: PageLayerInputs): ChartLayers {
   const { overlayId, overlayDate, visibilityDate, motion, tileRevision } = inputs;
-  const getMaxZoom = (layerId: LayerId) =>
-    (inputs.catalogLayers.find(({ id }) => id === layerId) ?? LAYER_DEFINITIONS[layerId]).maxZoom;
+  const getMaxZoom = (layerId: LayerId) => findMaxZoom(inputs.catalogLayers, layerId);
   const levels = CONTOUR_LEVELS_M.map((visibilityM) => ({
     visibilityM,
     label: joinQuantity(formatLength(visibilityM, inputs.units)),

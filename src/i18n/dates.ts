@@ -13,6 +13,16 @@ export function formatShortDate(date: DataDate): string {
   return dayjs(date).format("D MMM");
 }
 
+/** "Thu" */
+export function formatWeekday(date: DataDate): string {
+  return dayjs(date).format("ddd");
+}
+
+/** "7" */
+export function formatDayOfMonth(date: DataDate): string {
+  return dayjs(date).format("D");
+}
+
 /** "Thu 7 Jan" */
 export function formatWeekdayDate(date: DataDate): string {
   return dayjs(date).format("ddd D MMM");

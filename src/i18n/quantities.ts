@@ -5,8 +5,8 @@ import type { common } from "./en/common";
 import {
   BYTES_PER_MB,
   convertCelsiusToFahrenheit,
-  FEET_PER_METRE,
-  KNOTS_PER_METRE_PER_SECOND,
+  convertMetresToFeet,
+  convertSpeedToKnots,
   METRES_PER_KILOMETRE,
   METRES_PER_MILE,
   type UnitSystem,
@@ -45,7 +45,7 @@ function getDecimalCount(value: number): number {
 export function formatLength(lengthM: number, units: UnitSystem): Quantity {
   return units === "metric"
     ? createQuantity(lengthM, 0, "metres")
-    : createQuantity(lengthM * FEET_PER_METRE, 0, "feet");
+    : createQuantity(convertMetresToFeet(lengthM), 0, "feet");
 }
 
 export function formatVisibility(visibilityM: number, units: UnitSystem): Quantity {
@@ -63,7 +63,7 @@ export function formatTemperature(temperatureC: number, units: UnitSystem): Quan
 export function formatSpeed(speedMs: number, units: UnitSystem): Quantity {
   return units === "metric"
     ? createQuantity(speedMs, speedMs < 0.095 ? 2 : 1, "metresPerSecond")
-    : createQuantity(speedMs * KNOTS_PER_METRE_PER_SECOND, 1, "knots");
+    : createQuantity(convertSpeedToKnots(speedMs), 1, "knots");
 }
 
 export function formatDistance(distanceM: number, units: UnitSystem): Quantity {

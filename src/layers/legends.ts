@@ -4,8 +4,8 @@ import type { common } from "@/i18n/en/common";
 import { joinQuantity } from "@/i18n/quantities";
 import {
   convertCelsiusToFahrenheit,
-  FEET_PER_METRE,
-  KNOTS_PER_METRE_PER_SECOND,
+  convertMetresToFeet,
+  convertSpeedToKnots,
   type UnitSystem,
 } from "@/i18n/units";
 import { getRampRange, type ColorRamp, type ValueRange } from "@core/colorRamps";
@@ -25,15 +25,14 @@ interface DisplayUnit {
   convertValue?: (value: number) => number;
 }
 
+const LENGTH_UNITS: Record<UnitSystem, DisplayUnit> = {
+  metric: { name: "metres" },
+  imperial: { name: "feet", convertValue: convertMetresToFeet },
+};
+
 const DISPLAY_UNITS: Record<ValueLayerId, Record<UnitSystem, DisplayUnit>> = {
-  vis: {
-    metric: { name: "metres" },
-    imperial: { name: "feet", convertValue: convertMetresToFeet },
-  },
-  bathy: {
-    metric: { name: "metres" },
-    imperial: { name: "feet", convertValue: convertMetresToFeet },
-  },
+  vis: LENGTH_UNITS,
+  bathy: LENGTH_UNITS,
   sst: {
     metric: { name: "celsius" },
     imperial: { name: "fahrenheit", convertValue: convertCelsiusToFahrenheit },
@@ -44,7 +43,7 @@ const DISPLAY_UNITS: Record<ValueLayerId, Record<UnitSystem, DisplayUnit>> = {
   },
   currents: {
     metric: { name: "metresPerSecond" },
-    imperial: { name: "knots", convertValue: (speedMs) => speedMs * KNOTS_PER_METRE_PER_SECOND },
+    imperial: { name: "knots", convertValue: convertSpeedToKnots },
   },
 };
 
@@ -57,10 +56,6 @@ const TRUE_COLOR_RAMP: ColorRamp = {
     { value: 1, color: "#0E2450" },
   ],
 };
-
-function convertMetresToFeet(lengthM: number): number {
-  return lengthM * FEET_PER_METRE;
-}
 
 function isPowerOfTen(value: number): boolean {
   return value.toExponential().startsWith("1e");

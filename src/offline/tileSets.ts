@@ -1,15 +1,9 @@
 import type { Snapshot } from "valtio";
-import type { LayerCatalog } from "@/layers/layerCatalog";
 import { findPublishedDate } from "@/layers/layerDates";
 import { canUseLayer } from "@/premium/accessRules";
 import type { Layer } from "@core/apiSchemas";
 import type { DataDate } from "@core/dataDates";
-import { LAYER_DEFINITIONS, type LayerId } from "@core/layers";
 import type { TileSet } from "./tileRanges";
-
-export function getMaxZoom(catalog: LayerCatalog, layerId: LayerId): number {
-  return (catalog.findLayer(layerId) ?? LAYER_DEFINITIONS[layerId]).maxZoom;
-}
 
 /** Lists each entitled layer on its newest day, or on its newest day up to `lastDate`. */
 export function listEntitledTileSets(

@@ -1,5 +1,4 @@
 import type { CachedPoint } from "@/offline/tiles/cachedPoints";
-import { getMaxZoom } from "@/offline/tileSets";
 import type { DataStores } from "@/services/stores";
 import type { DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
@@ -28,7 +27,7 @@ async function checkBathymetryTile(
   { catalog, valueTiles }: DataStores,
   { position, signal }: ReadoutRequest,
 ): Promise<boolean> {
-  const { tile } = locateCell(position, getMaxZoom(catalog, "bathy"));
+  const { tile } = locateCell(position, catalog.getMaxZoom("bathy"));
   const result = await valueTiles.readValueTile(
     { ...tile, layerId: "bathy", date: null },
     { signal },

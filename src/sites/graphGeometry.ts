@@ -1,7 +1,7 @@
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 import { line } from "d3-shape";
 import { isNotNil, windowed } from "es-toolkit";
-import { convertCelsiusToFahrenheit, FEET_PER_METRE, type UnitSystem } from "@/i18n/units";
+import { convertCelsiusToFahrenheit, convertMetresToFeet, type UnitSystem } from "@/i18n/units";
 import type { Series } from "./conditions/siteConditions";
 
 export const VALUE_AXIS_WIDTH = 32;
@@ -21,7 +21,7 @@ interface GraphPoint {
 
 export function convertVisibilitySeries(seriesM: Series, units: UnitSystem): Series {
   if (units === "metric") return seriesM;
-  return seriesM.map((valueM) => (valueM === null ? null : valueM * FEET_PER_METRE));
+  return seriesM.map((valueM) => (valueM === null ? null : convertMetresToFeet(valueM)));
 }
 
 export function convertTemperatureSeries(seriesC: Series, units: UnitSystem): Series {

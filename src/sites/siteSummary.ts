@@ -47,7 +47,7 @@ export function summarizeConditions(
     visibilityText: visibility
       ? joinQuantity(formatVisibilityReading(visibility, units))
       : t("sites.noData"),
-    detailText: details.join(visibility ? t("sites.detailSeparator") : "\n"),
+    detailText: details.join(visibility ? t("common.detailSeparator") : "\n"),
     isStale: rowDate < oldestCurrentDate,
     isLoading: !visibility && !history && loadStatus === "loading",
   };

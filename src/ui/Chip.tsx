@@ -2,10 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
 import type { IconName } from "./iconSymbols";
 import { Text } from "./Text";
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from "./theme";
+import { MAX_FLOATING_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from "./theme";
 import { Touchable, type TouchableProps } from "./Touchable";
-
-const MAX_FONT_SCALE = 1.3;
 
 interface ChipProps extends Omit<TouchableProps, "children" | "style"> {
   icon: IconName;
@@ -27,7 +25,7 @@ export function Chip({ icon, label, isHighlighted, hasChevron, ...props }: ChipP
         <Text
           variant="label"
           color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
           style={styles.label}
         >
           {label}

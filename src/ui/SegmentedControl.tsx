@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "./Text";
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from "./theme";
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from "./theme";
 import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value> {
@@ -37,7 +37,11 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
                 isSelected && [styles.selectedThumb, { backgroundColor: colors.selectedSegment }],
               ]}
             >
-              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -1,13 +1,12 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { TEXT_STYLES, useTheme, type ColorRole, type TextVariant } from "./theme";
+import { MAX_FONT_SCALE, TEXT_STYLES, useTheme, type ColorRole, type TextVariant } from "./theme";
 
 /** Text that is already large grows less with the system font scale, as it does in iOS. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.4,
   value: 1.5,
 };
-const DEFAULT_MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +22,7 @@ export function Text({ variant = "body", color, isTabular, style, ...props }: Te
   const colorRole = color ?? (isSupportingText ? "textSecondary" : "textPrimary");
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: colors[colorRole] },

@@ -2,7 +2,7 @@ import { useState, type ComponentType, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { InlineNotice } from "./InlineNotice";
 import { Text } from "./Text";
-import { RADII, SPACING, TEXT_STYLES, useTheme } from "./theme";
+import { MAX_FONT_SCALE, RADII, SPACING, TEXT_STYLES, useTheme } from "./theme";
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -33,7 +33,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

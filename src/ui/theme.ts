@@ -84,6 +84,14 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const FLOATING_SHADOW = "0 4px 16px rgba(4, 20, 36, 0.22)";
 
+export const MAX_FONT_SCALE = 2;
+
+/** For the label of a control that cannot grow much wider. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
+
+/** Text that floats over the chart grows less with the font scale, or it would hide the chart. */
+export const MAX_FLOATING_FONT_SCALE = 1.3;
+
 export const TEXT_STYLES = {
   display: { fontSize: 48, lineHeight: 54, fontWeight: "700", letterSpacing: -1 },
   title: { fontSize: 32, lineHeight: 38, fontWeight: "700", letterSpacing: -0.6 },

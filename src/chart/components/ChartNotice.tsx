@@ -6,9 +6,9 @@ import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import type { IconName } from "@/ui/iconSymbols";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { MAX_FLOATING_FONT_SCALE, SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { MAX_FLOATING_FONT_SCALE, MAX_PANEL_WIDTH } from "../chartLayout";
+import { MAX_PANEL_WIDTH } from "../chartLayout";
 
 const NOTICE_ICONS = {
   requesting: "locate",

@@ -5,8 +5,7 @@ import { useSnapshot } from "valtio";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Text } from "@/ui/Text";
-import { SPACING, useTheme } from "@/ui/theme";
-import { MAX_FLOATING_FONT_SCALE } from "../chartLayout";
+import { MAX_FLOATING_FONT_SCALE, SPACING, useTheme } from "@/ui/theme";
 import { usePageState } from "../hooks/usePageState";
 
 /** A page whose script never starts cannot report its own failure. */

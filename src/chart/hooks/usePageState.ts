@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { MAX_OPACITY_PERCENT } from "@/layers/layerSelection";
 import { useStores } from "@/services/storesContext";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { useTheme } from "@/ui/theme";
 import type { AppMessage, ChartLayers, ChartMarkers, ChartTheme } from "@core/chartMessages";
 import { buildPageLayers } from "../pageLayers";
@@ -24,7 +25,7 @@ function usePageTheme(): ChartTheme {
 }
 
 function usePageLayers(): ChartLayers {
-  const { activeLayers, layerSelection, catalog, connectivity, tileLoader } = useStores();
+  const { activeLayers, layerSelection, catalog, tileLoader } = useStores();
   const { overlayId, overlayDate, visibilityDate } = useSnapshot(activeLayers.state);
   const { hasContours, isBathymetryShaded } = useSnapshot(layerSelection.state);
   return buildPageLayers({
@@ -34,7 +35,7 @@ function usePageLayers(): ChartLayers {
     hasContours,
     isBathymetryShaded,
     catalogLayers: useSnapshot(catalog.state).layers,
-    isOffline: useSnapshot(connectivity.state).isOffline,
+    isOffline: useIsOffline(),
     tileRevision: useSnapshot(tileLoader.state).tileRevision,
     units: useUnits(),
     motion: useChartMotion(),

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { formatVisibility } from "@/i18n/quantities";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
 import { LineGraph } from "@/sites/components/graphs/LineGraph";
 import type { Series } from "@/sites/conditions/siteConditions";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatMonth, formatShortMonth } from "@/i18n/dates";
 import { Text } from "@/ui/Text";
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from "@/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { MONTH_COUNT } from "@core/apiSchemas";
 
@@ -30,7 +30,7 @@ export function MonthPicker({ selectedIndex, onSelect }: MonthPickerProps) {
         <Text
           variant="label"
           color={isSelected ? "textOnAccent" : "textPrimary"}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {formatShortMonth(monthIndex)}
         </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatTemperature, formatVisibility } from "@/i18n/quantities";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 
 /** A column's title carries the unit, so its cells hold only the figure. */
 export function useTableColumns() {

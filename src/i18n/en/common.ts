@@ -31,6 +31,7 @@ export const common = {
     megabytes: "MB",
   },
   quantity: "{{value}} {{unit}}",
+  detailSeparator: " · ",
   approximate: "≈ {{value}}",
   coordinate: "{{degrees}}°{{minutes}}′ {{hemisphere}}",
   roundedCoordinate: "{{degrees}}°\u00A0{{hemisphere}}",

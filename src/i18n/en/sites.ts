@@ -10,7 +10,7 @@ const notationErrors = {
 export const sites = {
   title: "Sites",
   noData: "No data",
-  detailSeparator: " · ",
+
   actions: {
     add: "Add site",
     addByCoordinates: "Add by coordinates",

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { MAX_FLOATING_FONT_SCALE } from "@/chart/chartLayout";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { Text } from "@/ui/Text";
-import { SPACING, TEXT_STYLES } from "@/ui/theme";
+import { MAX_FLOATING_FONT_SCALE, SPACING, TEXT_STYLES } from "@/ui/theme";
 import type { ValueRange } from "@core/colorRamps";
 import type { LayerId } from "@core/layers";
 import { getLegendScale } from "../legends";

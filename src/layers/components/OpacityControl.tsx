@@ -2,11 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
-import { MAX_FLOATING_FONT_SCALE } from "@/chart/chartLayout";
 import { useStores } from "@/services/storesContext";
 import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { MAX_FLOATING_FONT_SCALE, SPACING } from "@/ui/theme";
 import type { LayerId } from "@core/layers";
 import { MAX_OPACITY_PERCENT } from "../layerSelection";
 

@@ -39,7 +39,7 @@ export function OverlayRow({ layerId }: { layerId: DatedLayerId }) {
         aria-checked={isActive}
         onPress={isLocked ? () => openPaywall(selectLayer) : selectLayer}
       >
-        <LayerSummary layerId={layerId} details={details.join(" · ")}>
+        <LayerSummary layerId={layerId} details={details.join(t("common.detailSeparator"))}>
           {isActive ? (
             <Icon name="checked" color="accent" />
           ) : (

@@ -1,7 +1,6 @@
-import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatWeekdayDate } from "@/i18n/dates";
+import { formatDayOfMonth, formatWeekday, formatWeekdayDate } from "@/i18n/dates";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { RADII, useTheme } from "@/ui/theme";
@@ -9,7 +8,7 @@ import { Touchable } from "@/ui/Touchable";
 import type { ScrubberDay } from "../layerDates";
 
 /** A lock and two digits must fit a day's fixed width. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_DAY_FONT_SCALE = 1.2;
 
 interface ScrubberDayButtonProps {
   day: ScrubberDay;
@@ -35,19 +34,19 @@ export function ScrubberDayButton({ day, width, isSelected, onPress }: ScrubberD
       <Text
         variant="caption"
         color={isSelected ? "textOnAccent" : "textSecondary"}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
       >
-        {dayjs(day.date).format("ddd")}
+        {formatWeekday(day.date)}
       </Text>
       <View style={styles.number}>
         {availability === "locked" && <Icon name="lock" size={12} color="textSecondary" />}
         <Text
           variant="headline"
           color={isSelected ? "textOnAccent" : numberColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           style={availability === "unpublished" && styles.unpublished}
         >
-          {dayjs(day.date).date()}
+          {formatDayOfMonth(day.date)}
         </Text>
       </View>
     </Touchable>

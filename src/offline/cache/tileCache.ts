@@ -8,7 +8,6 @@ import type { LayerId } from "@core/layers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
 import type { FileStore } from "../fileStore";
 import type { TileKeyRange, Viewport } from "../tileRanges";
-import { getMaxZoom } from "../tileSets";
 import { createTileFiles } from "./tileFiles";
 import { createTileIndex } from "./tileIndex";
 import { findBestCoveringDate, listDrawableKeys } from "./viewCoverage";
@@ -81,7 +80,7 @@ export function createTileCache(dependencies: TileCacheDependencies) {
   }
 
   function findCachedDate(layerId: LayerId, view: Viewport): DataDate | null {
-    const layer = { layerId, maxZoom: getMaxZoom(catalog, layerId) };
+    const layer = { layerId, maxZoom: catalog.getMaxZoom(layerId) };
     return findBestCoveringDate({ index, regionBoxes }, layer, view);
   }
 

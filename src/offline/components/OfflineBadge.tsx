@@ -5,7 +5,7 @@ import { formatShortDate } from "@/i18n/dates";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, SPACING } from "@/ui/theme";
 import type { DataDate } from "@core/dataDates";
 
 /** Renders nothing while the app is online. `date` is the day that the chart draws. */
@@ -22,7 +22,7 @@ export function OfflineBadge({ date }: { date: DataDate | null }) {
         aria-live="polite"
         variant="secondary"
         color="textPrimary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.text}
       >
         {date === null

@@ -1,7 +1,9 @@
 // Which tiles a region holds, and how large they are expected to be.
 import { range, sumBy } from "es-toolkit";
+import { METRES_PER_KILOMETRE } from "@/i18n/units";
 import { expandBoundingBox } from "@core/geography";
 import type { LayerId } from "@core/layers";
+import { SEARCH_RADIUS_M } from "@core/nearbySearch";
 import { countTilesInRange } from "@core/tileCoordinates";
 import { getTileZoom, type TileKey } from "@core/tileKey";
 import {
@@ -17,7 +19,9 @@ const EXTRA_ZOOM_COUNT = 3;
 
 /** These layers are always held at `maxZoom`, so that the readout is exact. */
 const FULL_RESOLUTION_LAYER_IDS: LayerId[] = ["vis", "sst"];
-const FULL_RESOLUTION_MARGIN_KM = 25;
+
+/** The nearby search works offline from the edge of a region. */
+const FULL_RESOLUTION_MARGIN_KM = SEARCH_RADIUS_M / METRES_PER_KILOMETRE;
 
 /** The size of a tile of open, cloudless water, so that an estimate errs on the high side. */
 export const ESTIMATED_TILE_BYTES: Record<LayerId, number> = {

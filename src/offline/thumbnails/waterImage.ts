@@ -10,7 +10,6 @@ import { convertSecchiToVisibilityM } from "@core/visibility";
 import type { TileCache } from "../cache/tileCache";
 import { listViewKeys } from "../tileRanges";
 import type { ValueTiles } from "../tiles/valueTiles";
-import { getMaxZoom } from "../tileSets";
 import { encodeBitmapUri } from "./bitmap";
 import type { ThumbnailFrame } from "./thumbnailFrame";
 
@@ -27,7 +26,7 @@ async function readFrameTiles(frame: ThumbnailFrame, stores: WaterImageStores) {
   // At this zoom a value tile is about as wide as the frame.
   const view = { bounds: frame.bounds, zoom: -Math.log2(frame.size) - 1 };
   const date = tileCache.findCachedDate("vis", view);
-  const keys = listViewKeys({ layerId: "vis", date, maxZoom: getMaxZoom(catalog, "vis") }, view);
+  const keys = listViewKeys({ layerId: "vis", date, maxZoom: catalog.getMaxZoom("vis") }, view);
 
   const frameTiles: (TileCoordinates & { values: ValueTile })[] = [];
   for (const viewKey of keys) {

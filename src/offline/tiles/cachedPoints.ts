@@ -9,7 +9,6 @@ import { buildPointSample, sampleCell, type PointCells } from "@core/pointSample
 import { locateCell } from "@core/valueGrid";
 import { MAX_AGE_DAYS } from "@core/valueTile";
 import type { TileCache } from "../cache/tileCache";
-import { getMaxZoom } from "../tileSets";
 import type { ValueTileKey, ValueTiles } from "./valueTiles";
 
 export interface CachedPoint {
@@ -46,7 +45,7 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
   /** Lists the cached tiles that contain `position`, best first. */
   function listCandidateKeys(layerId: ValueLayerId, position: Position, pickedDate?: DataDate) {
     const dates = listUsableDates(layerId, pickedDate);
-    const keys = range(getMaxZoom(catalog, layerId) + 1)
+    const keys = range(catalog.getMaxZoom(layerId) + 1)
       .map((zoom) => locateCell(position, zoom).tile)
       .flatMap(({ z, x, y }) => dates.map((date): ValueTileKey => ({ layerId, date, z, x, y })))
       .filter(tileCache.findTile);
@@ -83,7 +82,7 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
         continue;
       }
       const { key, cell } = reading;
-      if (key.z < getMaxZoom(catalog, layerId)) coarseLayerIds.push(layerId);
+      if (key.z < catalog.getMaxZoom(layerId)) coarseLayerIds.push(layerId);
       if (layerId === "bathy") cells.bathy = cell;
       else if (key.date) cells[layerId] = { tileDate: key.date, cell };
     }

@@ -2,7 +2,7 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatDistance, formatVisibility, joinQuantity } from "@/i18n/quantities";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
@@ -43,7 +43,7 @@ export function ClearestNearbyRow({ sample, onSelect }: ClearestNearbyRowProps) 
         <Icon name="compass" color="accent" />
         <View style={styles.texts}>
           <Text variant="headline">{title}</Text>
-          <Text variant="secondary">{details.join(" · ")}</Text>
+          <Text variant="secondary">{details.join(t("common.detailSeparator"))}</Text>
         </View>
         <Icon name="chevronRight" size={20} color="textSecondary" />
       </Card>

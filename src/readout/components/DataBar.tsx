@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSnapshot } from "valtio";
-import { MAX_FLOATING_FONT_SCALE, MAX_PANEL_WIDTH } from "@/chart/chartLayout";
+import { MAX_PANEL_WIDTH } from "@/chart/chartLayout";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Text } from "@/ui/Text";
-import { SPACING, TEXT_STYLES } from "@/ui/theme";
+import { MAX_FLOATING_FONT_SCALE, SPACING, TEXT_STYLES } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { DatedLayerId, ValueLayerId } from "@core/layers";
 import { useCrosshairReadout } from "../hooks/useCrosshairReadout";

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { MAX_FONT_SCALE, SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { ValueLayerId } from "@core/layers";
 import { useFieldOptions } from "../hooks/useFieldOptions";
@@ -25,7 +25,7 @@ function FieldCard({ layerId, readout }: FieldGridProps & { layerId: ValueLayerI
   const field = getReadoutField(layerId, readout, useFieldOptions());
   const cellProps = {
     "aria-label": formatField(layerId, field),
-    style: [styles.cell, { minWidth: MIN_CARD_WIDTH * Math.min(fontScale, 2) }],
+    style: [styles.cell, { minWidth: MIN_CARD_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }],
   };
   const card = (
     <Card style={styles.card}>

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { MAX_FLOATING_FONT_SCALE } from "@/chart/chartLayout";
 import { Icon } from "@/ui/Icon";
 import { QuantityText } from "@/ui/QuantityText";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
-import { SPACING, TEXT_STYLES } from "@/ui/theme";
+import { MAX_FLOATING_FONT_SCALE, SPACING, TEXT_STYLES } from "@/ui/theme";
 import { formatFieldValue, type ReadoutField } from "../readoutFields";
 
 const COMPACT_TEXT_PROPS = {

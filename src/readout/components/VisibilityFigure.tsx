@@ -4,11 +4,12 @@ import { useSnapshot } from "valtio";
 import { formatShortDate } from "@/i18n/dates";
 import { formatVisibility, markApproximate } from "@/i18n/quantities";
 import { useStores } from "@/services/storesContext";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
+import { WrappingRow } from "@/ui/WrappingRow";
 import type { PointReadout } from "../pointReadout";
 import { formatField } from "../readoutFields";
 import { formatReportRange, getVisibilityQuality, isSeabedVisible } from "../visibilityNotes";
@@ -25,7 +26,7 @@ export function VisibilityFigure({ readout, visM }: { readout: PointReadout; vis
   const reportRange = formatReportRange(visM, units);
   return (
     <>
-      <View style={styles.figure}>
+      <WrappingRow style={styles.figure}>
         <View
           accessible
           role="group"
@@ -35,7 +36,7 @@ export function VisibilityFigure({ readout, visM }: { readout: PointReadout; vis
           <QuantityText variant="display" quantity={quantity} />
         </View>
         <QualityChip quality={quality} />
-      </View>
+      </WrappingRow>
       <VisibilityScale visM={visM} />
       {reportRange && <Text variant="secondary">{reportRange}</Text>}
       {visibilityDate && sample.date < visibilityDate && (
@@ -53,11 +54,5 @@ export function VisibilityFigure({ readout, visM }: { readout: PointReadout; vis
 }
 
 const styles = StyleSheet.create({
-  figure: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: SPACING.xs,
-  },
+  figure: { columnGap: SPACING.xs },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { RampImage } from "@/layers/components/RampImage";
+import { getVisibilityColor } from "@/layers/visibilityColor";
 import { RADII, useTheme } from "@/ui/theme";
-import { getRampColor, getRampFraction } from "@core/colorRamps";
+import { getRampFraction } from "@core/colorRamps";
 import { LAYER_RAMPS } from "@core/layerRamps";
 
 const MARKER_SIZE = 18;
@@ -11,7 +12,7 @@ export function VisibilityScale({ visM }: { visM: number }) {
   const { colors } = useTheme();
   const markerStyle = {
     left: `${getRampFraction(LAYER_RAMPS.vis, visM) * 100}%` as const,
-    backgroundColor: `rgb(${getRampColor(LAYER_RAMPS.vis, visM).join(", ")})`,
+    backgroundColor: getVisibilityColor(visM),
     borderColor: colors.marker,
     boxShadow: `0 0 3px ${colors.markerOutline}`,
   };

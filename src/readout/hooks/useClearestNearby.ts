@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { logger } from "@/services/logger";
 import { useStores } from "@/services/storesContext";
 import type { PointSample } from "@core/apiSchemas";
@@ -8,7 +9,7 @@ import { loadClearestNearby, type ClearestNearby } from "../clearestNearby";
 export function useClearestNearby({ lat, lon, visM }: PointSample): ClearestNearby | null {
   const stores = useStores();
   const { pickedDate, visibilityDate } = useSnapshot(stores.activeLayers.state);
-  const { isOffline } = useSnapshot(stores.connectivity.state);
+  const isOffline = useIsOffline();
   const [nearby, setNearby] = useState<ClearestNearby | null>(null);
 
   useEffect(() => {

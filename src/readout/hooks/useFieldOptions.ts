@@ -1,5 +1,5 @@
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import type { FieldOptions } from "../readoutFields";
 
 export function useFieldOptions(): FieldOptions {

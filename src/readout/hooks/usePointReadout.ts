@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
+import { useIsOffline } from "@/api/useIsOffline";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
 import type { Position } from "@core/geography";
@@ -9,7 +10,7 @@ import { loadPointReadout, type PointReadout } from "../pointReadout";
 export function usePointReadout(position: Position) {
   const stores = useStores();
   const { pickedDate, overlayDate } = useSnapshot(stores.activeLayers.state);
-  const { isOffline } = useSnapshot(stores.connectivity.state);
+  const isOffline = useIsOffline();
   const isPremium = useIsPremium();
   const [readout, setReadout] = useState<PointReadout | null>(null);
   const [retryCount, setRetryCount] = useState(0);

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { unitSystemSchema } from "@/i18n/units";
 import { useStores } from "@/services/storesContext";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { ScrollScreen } from "@/ui/Screen";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import { useUnits } from "../useUnits";
 import { OfflineStorageGroup } from "./OfflineStorageGroup";
 import { SubscriptionGroup } from "./SubscriptionGroup";
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
-import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES, useTheme } from "@/ui/theme";
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES, useTheme } from "@/ui/theme";
 import { useSites } from "../hooks/useSites";
 
 /** A shorter list is quicker to scan than to search. */
@@ -31,7 +31,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
         onChangeText={onChange}
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.textPrimary }]}
       />
       {query !== "" && (

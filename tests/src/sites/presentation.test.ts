@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
+import { getBadgeColors } from "@/sites/badgeColors";
 import { getAverage } from "@/sites/conditions/statistics";
 import { createLinePaths, createValueAxis } from "@/sites/graphGeometry";
 import { filterByName, sortByDistance, sortByName } from "@/sites/siteOrder";
 import { summarizeConditions } from "@/sites/siteSummary";
 import { describeClearestMonths } from "@/sites/siteText";
-import { getVisibilityColors } from "@/sites/visibilityColors";
 
 const listNames = (sites) => sites.map((site) => site.name);
 
@@ -70,7 +70,7 @@ describe("list", () => {
 
   it("keeps a contrast of 4.5:1 on the badge of every visibility", () => {
     const contrastRatios = range(5, 401).map((visibilityDm) => {
-      const { backgroundColor, color } = getVisibilityColors(visibilityDm / 10).badge;
+      const { backgroundColor, color } = getBadgeColors(visibilityDm / 10);
       const [red, green, blue] = backgroundColor
         .match(/\d+/g)
         .map((channel) => ((channel / 255 + 0.055) / 1.055) ** 2.4);

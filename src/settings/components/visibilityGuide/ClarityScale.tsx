@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { G, Svg } from "react-native-svg";
 import { formatLength, joinQuantity } from "@/i18n/quantities";
-import { useUnits } from "@/settings/useUnits";
+import { getVisibilityColor } from "@/layers/visibilityColor";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import { RADII, SPACING } from "@/ui/theme";
 import { Fish } from "./Fish";
-import { getWaterColor } from "./waterColor";
 
 const SWATCHES = [
   { name: "silty", visibilityM: 3, fishOpacity: 0.16 },
@@ -28,7 +28,7 @@ export function ClarityScale() {
       <View style={styles.row}>
         {SWATCHES.map(({ name, visibilityM, fishOpacity }) => (
           <View key={name} accessible style={styles.column}>
-            <View style={[styles.swatch, { backgroundColor: getWaterColor(visibilityM) }]}>
+            <View style={[styles.swatch, { backgroundColor: getVisibilityColor(visibilityM) }]}>
               <Svg width="100%" height="100%" viewBox="0 0 56 56">
                 <G opacity={fishOpacity}>
                   <Fish x={28} y={28} scale={1} color="white" />

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Rect, Svg } from "react-native-svg";
 import type { settings } from "@/i18n/en/settings";
+import { getVisibilityColor } from "@/layers/visibilityColor";
 import { RADII } from "@/ui/theme";
 import { Fish } from "./Fish";
-import { getWaterColor } from "./waterColor";
 
 export type LimitName = keyof typeof settings.visibility.limits;
 
@@ -34,22 +34,22 @@ function CellGrid() {
         y={rowIndex * CELL_SIZE}
         width={CELL_SIZE}
         height={CELL_SIZE}
-        fill={getWaterColor(visibilityM)}
+        fill={getVisibilityColor(visibilityM)}
       />
     )),
   );
 }
 
 function Water({ visibilityM }: { visibilityM: number }) {
-  return <Rect width={PICTURE_SIZE} height={PICTURE_SIZE} fill={getWaterColor(visibilityM)} />;
+  return <Rect width={PICTURE_SIZE} height={PICTURE_SIZE} fill={getVisibilityColor(visibilityM)} />;
 }
 
 const PICTURES: Record<LimitName, ReactNode> = {
   surface: (
     <>
       <Water visibilityM={19} />
-      <Path d="M0,27 q15,-6 30,0 t30,0 V60 H0 Z" fill={getWaterColor(31)} />
-      <Path d="M0,44 q15,-6 30,0 t30,0 V60 H0 Z" fill={getWaterColor(39)} />
+      <Path d="M0,27 q15,-6 30,0 t30,0 V60 H0 Z" fill={getVisibilityColor(31)} />
+      <Path d="M0,44 q15,-6 30,0 t30,0 V60 H0 Z" fill={getVisibilityColor(39)} />
       <Fish x={33} y={14} scale={0.7} color="white" />
     </>
   ),
@@ -87,8 +87,8 @@ const PICTURES: Record<LimitName, ReactNode> = {
     <>
       <Water visibilityM={40} />
       <Path d="M30,9 a10,10 0 1 0 10,13 a9,9 0 0 1 -10,-13 Z" fill="white" />
-      <Path d="M0,39 q7.5,-6 15,0 t15,0 t15,0 t15,0 V60 H0 Z" fill={getWaterColor(29)} />
-      <Path d="M0,49 q7.5,6 15,0 t15,0 t15,0 t15,0 V60 H0 Z" fill={getWaterColor(21)} />
+      <Path d="M0,39 q7.5,-6 15,0 t15,0 t15,0 t15,0 V60 H0 Z" fill={getVisibilityColor(29)} />
+      <Path d="M0,49 q7.5,6 15,0 t15,0 t15,0 t15,0 V60 H0 Z" fill={getVisibilityColor(21)} />
     </>
   ),
 };

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatLength, joinQuantity } from "@/i18n/quantities";
+import { getVisibilityColor } from "@/layers/visibilityColor";
 import {
   formatReportRange,
   LOWER_REPORT_RATIO,
   MIN_REPORT_RANGE_VISIBILITY_M,
 } from "@/readout/visibilityNotes";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import { RADII, SPACING, useTheme } from "@/ui/theme";
-import { getWaterColor } from "./waterColor";
 
 const EXAMPLE_VISIBILITY_M = 24;
 
@@ -49,12 +49,12 @@ export function ReportRange() {
       <RangeBar
         label={t("settings.visibility.reports.estimate", { visibility })}
         startFraction={0}
-        color={getWaterColor(EXAMPLE_VISIBILITY_M)}
+        color={getVisibilityColor(EXAMPLE_VISIBILITY_M)}
       />
       <RangeBar
         label={formatReportRange(EXAMPLE_VISIBILITY_M, units)}
         startFraction={LOWER_REPORT_RATIO}
-        color={getWaterColor(EXAMPLE_VISIBILITY_M * LOWER_REPORT_RATIO)}
+        color={getVisibilityColor(EXAMPLE_VISIBILITY_M * LOWER_REPORT_RATIO)}
       />
       <Text variant="secondary">{t("settings.visibility.reports.source", { minimum })}</Text>
     </Card>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Circle, Defs, G, Line, LinearGradient, Path, Rect, Stop, Svg } from "react-native-svg";
+import { getVisibilityColor } from "@/layers/visibilityColor";
 import { useTheme } from "@/ui/theme";
 import { Fish } from "./Fish";
-import { getWaterColor } from "./waterColor";
 
 const WIDTH = 360;
 const HEIGHT = 200;
@@ -54,9 +54,9 @@ export function WaterColumnPicture() {
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
         <Defs>
           <LinearGradient id="waterColumn" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={getWaterColor(18)} />
-            <Stop offset="0.5" stopColor={getWaterColor(29)} />
-            <Stop offset="1" stopColor={getWaterColor(40)} />
+            <Stop offset="0" stopColor={getVisibilityColor(18)} />
+            <Stop offset="0.5" stopColor={getVisibilityColor(29)} />
+            <Stop offset="1" stopColor={getVisibilityColor(40)} />
           </LinearGradient>
           <LinearGradient id="lightRay" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor="white" stopOpacity={0.45} />

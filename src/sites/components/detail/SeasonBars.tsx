@@ -4,7 +4,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatMonth } from "@/i18n/dates";
-import { useUnits } from "@/settings/useUnits";
+import { getVisibilityColor } from "@/layers/visibilityColor";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
 import { MonthAxis } from "@/sites/components/graphs/IndexAxes";
 import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
@@ -13,7 +14,6 @@ import { SPACING, useTheme } from "@/ui/theme";
 import { MONTH_COUNT } from "@core/apiSchemas";
 import type { Series } from "@/sites/conditions/siteConditions";
 import { describeVisibility } from "@/sites/siteText";
-import { getVisibilityColors } from "@/sites/visibilityColors";
 import { WrappingRow } from "@/ui/WrappingRow";
 
 const MIN_BAR_HEIGHT = 4;
@@ -32,7 +32,7 @@ export function SeasonBars({ monthlyVisM }: { monthlyVisM: Series }) {
   const visibilityText = describeVisibility(monthlyVisM[monthIndex], useUnits());
 
   function renderBar(visM: number | null, index: number) {
-    const backgroundColor = visM === null ? colors.divider : getVisibilityColors(visM).fill;
+    const backgroundColor = visM === null ? colors.divider : getVisibilityColor(visM);
     const borderColor = index === monthIndex ? colors.textPrimary : "transparent";
     return (
       <View key={index} style={[styles.column, { borderColor }]}>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatShortDate } from "@/i18n/dates";
 import { formatTemperature, formatVisibility, joinQuantity } from "@/i18n/quantities";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
 import { DayAxis } from "@/sites/components/graphs/IndexAxes";
 import { LineGraph } from "@/sites/components/graphs/LineGraph";

@@ -6,7 +6,7 @@ import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { useStores } from "@/services/storesContext";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { Card } from "@/ui/Card";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";

@@ -8,7 +8,7 @@ import { formatDistance, joinQuantity } from "@/i18n/quantities";
 import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
-import { useUnits } from "@/settings/useUnits";
+import { useUnits } from "@/settings/hooks/useUnits";
 import { Sparkline } from "@/sites/components/graphs/Sparkline";
 import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
 import { playHapticTick } from "@/ui/haptics";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { useTheme } from "@/ui/theme";
+import { MAX_CONTROL_FONT_SCALE, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 
 const ACTION_WIDTH = 88;
@@ -34,7 +34,7 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
       style={[styles.action, { backgroundColor: colors.danger }]}
     >
       <Icon name="delete" color="textOnDanger" />
-      <Text variant="label" color="textOnDanger" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color="textOnDanger" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {t("common.actions.delete")}
       </Text>
     </Touchable>

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from "react-native";
+import { getVisibilityColor } from "@/layers/visibilityColor";
+import { getBadgeColors } from "@/sites/badgeColors";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
-import { RADII, SPACING, useTheme } from "@/ui/theme";
-import { getVisibilityColors } from "@/sites/visibilityColors";
+import { MAX_CONTROL_FONT_SCALE, RADII, SPACING, useTheme } from "@/ui/theme";
 
 const MIN_WIDTH = 88;
 const MIN_HEIGHT = 40;
+const STALE_FILL_OPACITY = 0.1;
 
 interface VisibilityBadgeProps {
   text: string;
@@ -23,16 +25,23 @@ export function VisibilityBadge({ text, visibilityM, isStale, isLoading }: Visib
     if (visibilityM === undefined) {
       return { backgroundColor: colors.controlFill, color: colors.textSecondary };
     }
-    const { fill, tint, badge } = getVisibilityColors(visibilityM);
-    return isStale
-      ? { backgroundColor: tint, borderColor: fill, color: colors.textSecondary }
-      : badge;
+    if (!isStale) return getBadgeColors(visibilityM);
+    return {
+      backgroundColor: getVisibilityColor(visibilityM, STALE_FILL_OPACITY),
+      borderColor: getVisibilityColor(visibilityM),
+      color: colors.textSecondary,
+    };
   }
 
   const { color, ...frameColors } = selectColors();
   return (
     <View style={[styles.badge, frameColors]}>
-      <Text variant="headline" isTabular maxFontSizeMultiplier={1.4} style={{ color }}>
+      <Text
+        variant="headline"
+        isTabular
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={{ color }}
+      >
         {text}
       </Text>
     </View>

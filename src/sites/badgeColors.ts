@@ -8,7 +8,6 @@ const MAX_WHITE_TEXT_LUMINANCE = 0.175;
 const MIN_BLACK_TEXT_LUMINANCE = 0.29;
 
 const APPROXIMATE_SRGB_GAMMA = 2.2;
-const TINT_OPACITY = 0.1;
 
 /** As defined by WCAG 2. */
 function getRelativeLuminance(color: RgbColor): number {
@@ -19,8 +18,9 @@ function getRelativeLuminance(color: RgbColor): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** A mid-blue that suits neither text colour is darkened for white text. */
-function getBadgeColors(color: RgbColor) {
+/** The chart's colour, except that a mid-blue that suits neither text colour is darkened. */
+export function getBadgeColors(visibilityM: number) {
+  const color = getRampColor(LAYER_RAMPS.vis, visibilityM);
   const luminance = getRelativeLuminance(color);
   if (luminance >= MIN_BLACK_TEXT_LUMINANCE) {
     return { backgroundColor: `rgb(${color.join()})`, color: "#000000" };
@@ -28,14 +28,4 @@ function getBadgeColors(color: RgbColor) {
   const factor = Math.min(MAX_WHITE_TEXT_LUMINANCE / luminance, 1) ** (1 / APPROXIMATE_SRGB_GAMMA);
   const darkenedColor = color.map((channel) => Math.floor(channel * factor));
   return { backgroundColor: `rgb(${darkenedColor.join()})`, color: "#FFFFFF" };
-}
-
-/** `fill` is the chart's colour for `visibilityM`. */
-export function getVisibilityColors(visibilityM: number) {
-  const color = getRampColor(LAYER_RAMPS.vis, visibilityM);
-  return {
-    fill: `rgb(${color.join()})`,
-    tint: `rgba(${color.join()},${TINT_OPACITY})`,
-    badge: getBadgeColors(color),
-  };
 }
