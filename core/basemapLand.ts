@@ -1,11 +1,18 @@
 import { VectorTile } from "@mapbox/vector-tile";
 import { PbfReader } from "pbf";
 import { BASEMAP_LAND_LAYER } from "./basemap";
+import { wrapLongitude, type Position } from "./geography";
+import { projectLatitude, projectLongitude } from "./mercatorGrid";
+import type { TileCoordinates } from "./tileCoordinates";
 
 /** A position within a basemap tile, from 0 to 1 on both axes. */
 export interface TilePoint {
   x: number;
   y: number;
+}
+
+export interface LandTile extends TileCoordinates {
+  rings: TilePoint[][];
 }
 
 /** Returns the closed rings of the land polygons in an uncompressed basemap tile. */
@@ -25,11 +32,23 @@ export function isInsideRings(rings: TilePoint[][], { x, y }: TilePoint): boolea
     for (let index = 1; index < ring.length; index += 1) {
       const start = ring[index - 1];
       const end = ring[index];
-      if (start.y > y === end.y > y) continue;
+      const spansRay = start.y > y !== end.y > y;
+      if (!spansRay) continue;
 
       const crossingX = start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y);
       if (crossingX > x) isInside = !isInside;
     }
   }
   return isInside;
+}
+
+/** A position outside every tile of `landTiles` is not on land. */
+export function isOnLand(landTiles: LandTile[], { lat, lon }: Position): boolean {
+  const worldX = projectLongitude(wrapLongitude(lon));
+  const worldY = projectLatitude(lat);
+  return landTiles.some(({ z, x, y, rings }) => {
+    const point = { x: worldX * 2 ** z - x, y: worldY * 2 ** z - y };
+    const isInTile = Math.floor(point.x) === 0 && Math.floor(point.y) === 0;
+    return isInTile && isInsideRings(rings, point);
+  });
 }

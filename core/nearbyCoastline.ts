@@ -1,6 +1,6 @@
 // The basemap's coastline around one position. Points are in tile units at BASEMAP_MAX_ZOOM.
 import { BASEMAP_MAX_ZOOM } from "./basemap";
-import { isInsideRings, type TilePoint } from "./basemapLand";
+import { isOnLand, type LandTile, type TilePoint } from "./basemapLand";
 import { wrapLongitude, type BoundingBox, type Position } from "./geography";
 import { projectLatitude, unprojectLongitude } from "./mercatorGrid";
 import { wrapToModulus } from "./numbers";
@@ -8,10 +8,6 @@ import type { TileCoordinates } from "./tileCoordinates";
 
 const TILES_PER_SIDE = 2 ** BASEMAP_MAX_ZOOM;
 const SECTOR_COUNT = 128;
-
-export interface LandTile extends TileCoordinates {
-  rings: TilePoint[][];
-}
 
 /** Both ends are relative to the origin of the search. */
 interface Edge {
@@ -96,14 +92,6 @@ function groupEdgesBySector(edges: Edge[]): Edge[][] {
     }
   }
   return sectors;
-}
-
-function isOnLand(landTiles: LandTile[], position: Position): boolean {
-  return landTiles.some((tile) => {
-    const point = projectIntoTile(tile, position);
-    const isInTile = Math.floor(point.x) === 0 && Math.floor(point.y) === 0;
-    return isInTile && isInsideRings(tile.rings, point);
-  });
 }
 
 /**

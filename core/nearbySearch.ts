@@ -1,7 +1,8 @@
 // The search behind "Clearest nearby". docs/visibility.md states its rules.
 import { getDistance, getRhumbLineBearing } from "geolib";
+import type { LandTile } from "./basemapLand";
 import { expandBoundingBox, getLongitudeSpan, type BoundingBox, type Position } from "./geography";
-import { createOpenWaterPredicate, type LandTile } from "./nearbyCoastline";
+import { createOpenWaterPredicate } from "./nearbyCoastline";
 import { roundToDecimals } from "./numbers";
 import { sampleCell, type CellSample } from "./pointSampler";
 import type { TileCoordinates } from "./tileCoordinates";

@@ -3,7 +3,7 @@ import type { Feature } from "geojson";
 import { createLineFeature, createPointFeature } from "../geojson";
 import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
 import { selectLabelPoints, traceContourLines, type GridPoint } from "./contours";
-import type { LandTest } from "./landTest";
+import type { LandPredicate } from "./landPredicate";
 import { discardSparseSamples, type SampledField } from "./resampling";
 
 const MIN_VALIDITY = 0.35;
@@ -28,7 +28,7 @@ export function buildContourFeatures(
   field: SampledField,
   grid: SampleGrid,
   levels: ContourLevel[],
-  isLand: LandTest,
+  isLand: LandPredicate,
 ): Feature[] {
   const cells = discardSparseSamples(field, MIN_VALIDITY);
   const getCoordinates = ([column, row]: GridPoint) => getSampleCoordinates(grid, column, row);

@@ -6,7 +6,7 @@ import type { ParticleMesh } from "../particles/particleMesh";
 import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
 import type { GridPoint } from "./contours";
 import { interpolateVelocity, traceStreamline } from "./flowField";
-import type { LandTest } from "./landTest";
+import type { LandPredicate } from "./landPredicate";
 import type { CellGrid } from "./resampling";
 
 const STREAMLINE_SPACING_SAMPLES = 2;
@@ -63,7 +63,11 @@ export function buildParticleMesh(cells: CellGrid, grid: SampleGrid): ParticleMe
   return { grid, vertices: new Float32Array(vertices) };
 }
 
-export function buildArrowFeatures(cells: CellGrid, grid: SampleGrid, isLand: LandTest): Feature[] {
+export function buildArrowFeatures(
+  cells: CellGrid,
+  grid: SampleGrid,
+  isLand: LandPredicate,
+): Feature[] {
   return listLatticePoints(grid, ARROW_SPACING_SAMPLES).flatMap((point) => {
     const velocity = interpolateVelocity(cells, point);
     const coordinates = getSampleCoordinates(grid, ...point);

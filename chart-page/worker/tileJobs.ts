@@ -8,7 +8,7 @@ import { colorSamples, type ColorInput, type Pixels } from "./coloring";
 import { buildContourFeatures } from "./contourFeatures";
 import { buildArrowFeatures, buildParticleMesh } from "./currentSymbols";
 import { sampleFeatheredField, sampleField } from "./fieldSampling";
-import { createLandTest } from "./landTest";
+import { createLandPredicate } from "./landPredicate";
 import { encodeTerrain, shadeSeabed } from "./seabed";
 import { getTileCells } from "./tileCells";
 import { getValueSpread } from "./valueSpread";
@@ -58,13 +58,13 @@ export const tileJobs = {
     basemapTiles: AvailableTile<TileCoordinates>[],
   ) {
     const field = sampleField(request, CONTOUR_SMOOTHING_SAMPLES);
-    return buildContourFeatures(field, request.grid, levels, createLandTest(basemapTiles));
+    return buildContourFeatures(field, request.grid, levels, createLandPredicate(basemapTiles));
   },
 
   buildParticles: (request: FieldRequest) => buildParticleMesh(sampleField(request), request.grid),
 
   buildArrows: (request: FieldRequest, basemapTiles: AvailableTile<TileCoordinates>[]) =>
-    buildArrowFeatures(sampleField(request), request.grid, createLandTest(basemapTiles)),
+    buildArrowFeatures(sampleField(request), request.grid, createLandPredicate(basemapTiles)),
 
   measureSpread: (request: FieldRequest) => getValueSpread(sampleValues(request)),
 

@@ -1,10 +1,9 @@
 import { gunzipSync } from "fflate";
 import { PMTiles, ResolvedValueCache, type Source } from "pmtiles";
 import { BASEMAP_MAX_ZOOM } from "@core/basemap";
-import { readLandRings } from "@core/basemapLand";
+import { readLandRings, type LandTile } from "@core/basemapLand";
 import type { BoundingBox } from "@core/geography";
 import { getMercatorTileRange } from "@core/mercatorGrid";
-import type { LandTile } from "@core/nearbyCoastline";
 import { listTilesInRange, type TileCoordinates } from "@core/tileCoordinates";
 
 const MAX_CACHED_DIRECTORY_COUNT = 100;
