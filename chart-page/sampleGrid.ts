@@ -10,6 +10,9 @@ import type { TileCoordinates, TileRange } from "@core/tileCoordinates";
 /** The side of a raster tile on screen. One is as wide as a value tile. */
 export const RASTER_TILE_SIZE_PX = 256;
 
+/** A raster tile is one zoom level deeper than the chart, whose zoom counts 512 px tiles. */
+export const RASTER_ZOOM_OFFSET = 1;
+
 /** Evenly spaced points in Web Mercator world coordinates. `x` exceeds 1 east of 180°. */
 export interface SampleGrid {
   firstX: number;

@@ -11,6 +11,9 @@ import {
 export const TILE_SIZE = 270;
 export const TILE_CELL_COUNT = TILE_SIZE * TILE_SIZE;
 
+/** The zoom whose cells the land mask holds. */
+export const LAND_MASK_ZOOM = 4;
+
 export interface CellLocation {
   tile: TileCoordinates;
   /** Row-major index within the tile, from its north-west corner. */

@@ -26,7 +26,7 @@ const ASSETS: Asset[] = [
   {
     name: "land-mask",
     outputPath: LAND_MASK_PATH,
-    inputPaths: ["scripts/assets/landMask.ts", ...COASTLINE_INPUT_PATHS],
+    inputPaths: ["core/valueGrid.ts", "scripts/assets/landMask.ts", ...COASTLINE_INPUT_PATHS],
     buildContent: async () => (await import("./assets/landMask")).buildLandMask(),
   },
   {

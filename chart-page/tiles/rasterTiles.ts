@@ -2,7 +2,12 @@
 import type { ColorRamp } from "@core/colorRamps";
 import type { TileCoordinates } from "@core/tileCoordinates";
 import { getChartState } from "../chartState";
-import { addGridBorder, createPixelGrid, RASTER_TILE_SIZE_PX } from "../sampleGrid";
+import {
+  addGridBorder,
+  createPixelGrid,
+  RASTER_TILE_SIZE_PX,
+  RASTER_ZOOM_OFFSET,
+} from "../sampleGrid";
 import type { Pixels } from "../worker/coloring";
 import { runFieldJob } from "./tileLoading";
 import type { FieldRequest, ValueLayer } from "./tileTypes";
@@ -32,8 +37,7 @@ export async function renderRasterTile(
   signal: AbortSignal,
   job: PixelJob,
 ) {
-  // A 256 px tile is one zoom level deeper than the chart, whose zoom counts 512 px tiles.
-  const chartZoom = tile.z - 1;
+  const chartZoom = tile.z - RASTER_ZOOM_OFFSET;
   const isEnlarged = chartZoom - layer.maxZoom >= ENLARGED_ZOOM_DIFFERENCE;
   const sizePx = isEnlarged ? RASTER_TILE_SIZE_PX / 2 : RASTER_TILE_SIZE_PX;
   const grid = addGridBorder(createPixelGrid(tile, sizePx), job.borderSampleCount);

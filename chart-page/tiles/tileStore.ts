@@ -1,5 +1,6 @@
 import type { RequestedTile, TileResponse } from "@core/chartMessages";
 import { SharedRequests } from "@core/sharedRequests";
+import { formatTileCoordinates } from "@core/tileCoordinates";
 import { formatTilePath } from "@core/tileKey";
 import { delay } from "es-toolkit";
 import { LRUCache } from "lru-cache";
@@ -14,7 +15,7 @@ const ENTRY_OVERHEAD_BYTES = 1024;
 const PARTIAL_RESULT_TIMEOUT_MS = 1500;
 
 function getCacheKey(key: RequestedTile): string {
-  return key.layerId === "basemap" ? `basemap/${key.z}/${key.x}/${key.y}` : formatTilePath(key);
+  return key.layerId === "basemap" ? `basemap/${formatTileCoordinates(key)}` : formatTilePath(key);
 }
 
 /** An unavailable or substituted tile may have a better response later. */

@@ -2,13 +2,14 @@
 // they would need data at another zoom and far off screen, and their lines would be cut at edges.
 import { BASEMAP_MAX_ZOOM } from "@core/basemap";
 import type { ChartLayers } from "@core/chartMessages";
+import { WORLD_BOX } from "@core/geography";
 import { getMercatorTileRange } from "@core/mercatorGrid";
 import { clampToRange } from "@core/numbers";
 import { listTilesInRange, type TileRange } from "@core/tileCoordinates";
 import { getLayerTileRange, getTileBounds, getTileZoom } from "@core/tileKey";
 import { getCurrentSymbol, updateChartState, type ChartState } from "../chartState";
 import { createBoxFeature } from "../geojson";
-import { createRangeGrid } from "../sampleGrid";
+import { createRangeGrid, RASTER_ZOOM_OFFSET } from "../sampleGrid";
 import { isAvailable, runFieldJob, tileStore, type JobArea } from "../tiles/tileLoading";
 import { tileWorker } from "../tiles/tileWorker";
 import type { ChartView } from "./chartView";
@@ -28,7 +29,11 @@ const CONTOUR_SAMPLES_PER_TILE = 80;
 const CURRENT_SAMPLES_PER_TILE = 30;
 
 function createJobArea(range: TileRange, samplesPerTile: number, signal: AbortSignal): JobArea {
-  return { grid: createRangeGrid(range, samplesPerTile), chartZoom: range.z - 1, signal };
+  return {
+    grid: createRangeGrid(range, samplesPerTile),
+    chartZoom: range.z - RASTER_ZOOM_OFFSET,
+    signal,
+  };
 }
 
 async function loadBasemapTiles(range: TileRange, signal: AbortSignal) {
@@ -63,7 +68,7 @@ async function loadHatching(
   { layer: { layerId, date }, range }: OverlayInput,
   signal: AbortSignal,
 ) {
-  if (date === null) return [createBoxFeature([-180, -90, 180, 90])];
+  if (date === null) return [createBoxFeature(WORLD_BOX)];
 
   const keys = listTilesInRange(range).map((tile) => ({ ...tile, layerId, date }));
   const tiles = await tileStore.loadTiles(keys, signal);
@@ -89,7 +94,7 @@ export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartV
   const { overlay, contours } = state.layers;
   const revisions = state.layerRevisions;
   const symbol = getCurrentSymbol(state);
-  const range = getMercatorTileRange(bounds, Math.round(camera.zoom) + 1);
+  const range = getMercatorTileRange(bounds, Math.round(camera.zoom) + RASTER_ZOOM_OFFSET);
   const basemapRange = getMercatorTileRange(
     bounds,
     clampToRange(Math.floor(camera.zoom), 0, BASEMAP_MAX_ZOOM),

@@ -1,9 +1,8 @@
-import { LAYER_DEFINITIONS } from "@core/layers";
-import { getCellsPerDegree } from "@core/valueGrid";
+import { getCellsPerDegree, LAND_MASK_ZOOM } from "@core/valueGrid";
 import type { LandMask } from "@server/pipeline/landMask";
 import { createRaster, FINE_NODES_PER_DEGREE, type Raster } from "./raster";
 
-const CELLS_PER_DEGREE = getCellsPerDegree(LAYER_DEFINITIONS.vis.maxZoom);
+const CELLS_PER_DEGREE = getCellsPerDegree(LAND_MASK_ZOOM);
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const ROW_COUNT = 180 * CELLS_PER_DEGREE;
 const NEIGHBOR_OFFSETS = [-COLUMN_COUNT, -1, 1, COLUMN_COUNT];

@@ -1,4 +1,5 @@
 import { BASEMAP_LAND_LAYER, BASEMAP_MAX_ZOOM, BASEMAP_TOWN_LAYER } from "@core/basemap";
+import { WORLD_BOX } from "@core/geography";
 import { getMercatorTileRange } from "@core/mercatorGrid";
 import { listTilesInRange } from "@core/tileCoordinates";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
@@ -52,7 +53,7 @@ export async function buildBasemap(): Promise<Uint8Array> {
 
   for (let zoom = 0; zoom <= BASEMAP_MAX_ZOOM; zoom += 1) {
     const townIndex = createTileIndex(selectTownsForZoom(towns, zoom));
-    for (const { x, y } of listTilesInRange(getMercatorTileRange([-180, -90, 180, 90], zoom))) {
+    for (const { x, y } of listTilesInRange(getMercatorTileRange(WORLD_BOX, zoom))) {
       const landFeatures = landIndex.getTile(zoom, x, y)?.features ?? [];
       const townFeatures = townIndex.getTile(zoom, x, y)?.features ?? [];
       if (landFeatures.length + townFeatures.length === 0) continue;

@@ -1,8 +1,6 @@
 import { gzipSync } from "node:zlib";
+import { getCellsPerDegree, LAND_MASK_ZOOM } from "@core/valueGrid";
 import { isOnClipBoundary, loadLandPolygons, type LandPolygon, type Vertex } from "./landPolygons";
-
-/** The resolution of the 8640 × 4320 ocean-colour grid. */
-const MASK_CELLS_PER_DEGREE = 24;
 
 /** The polygons end near 85° S, and there is no open water south of this latitude. */
 const SOUTHERN_FILL_LATITUDE = -84;
@@ -84,5 +82,5 @@ export function rasterizeLandMask(polygons: LandPolygon[], cellsPerDegree: numbe
 }
 
 export function buildLandMask(): Uint8Array {
-  return gzipSync(rasterizeLandMask(loadLandPolygons(), MASK_CELLS_PER_DEGREE));
+  return gzipSync(rasterizeLandMask(loadLandPolygons(), getCellsPerDegree(LAND_MASK_ZOOM)));
 }

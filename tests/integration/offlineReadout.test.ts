@@ -1,3 +1,4 @@
+import { WORLD_BOX } from "@core/geography";
 import { sortBy } from "es-toolkit";
 import * as fc from "fast-check";
 import { afterAll, beforeAll, expect, it } from "vitest";
@@ -9,7 +10,7 @@ import { serveSampleData } from "@tests/support/sampleApi";
 
 const MAX_ZOOMS = { vis: 1, sst: 0, chl: 0, currents: 0, bathy: 2 };
 const SELECTION = { dayCounts: { vis: 2, sst: 1, chl: 1, currents: 1 }, hasBathymetry: true };
-const WORLD_AREA = getRegionArea({ bounds: [-180, -90, 180, 90], zoom: 0 });
+const WORLD_AREA = getRegionArea({ bounds: WORLD_BOX, zoom: 0 });
 
 const positionArbitrary = fc.noBias(
   fc.record({
