@@ -29,11 +29,8 @@ export function handleAppMessage(map: MapLibreMap, message: AppMessage): void {
     case "setCamera": {
       const { hasCamera, layers } = getChartState();
       if (!hasCamera) updateChartState({ hasCamera: true });
-      return moveCamera(
-        map,
-        message.target,
-        message.isAnimated && hasCamera && layers.motion !== "reduced",
-      );
+      const isAnimated = message.isAnimated && hasCamera && layers.motion !== "reduced";
+      return moveCamera(map, message.target, isAnimated);
     }
     case "tileResponse":
       return resolveTileRequest(message.requestId, message.response);

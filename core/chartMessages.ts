@@ -120,5 +120,5 @@ export type AppMessage =
   | { type: "setMarkers"; markers: ChartMarkers }
   | { type: "setTheme"; theme: ChartTheme }
   | { type: "tileResponse"; requestId: number; response: TileResponse }
-  /** Sent on resume. The page answers `pageFailed` if its workers no longer render a tile. */
+  /** Sent on resume. The page answers `pageFailed` if a worker no longer answers a ping. */
   | { type: "checkRendering" };

@@ -21,12 +21,13 @@ function moveToCamera(
   animation: AnimationOptions,
 ): void {
   const { lat = map.getCenter().lat, lon = map.getCenter().lng } = camera;
-  const angles = omitBy(
+  // An option that is omitted keeps its current value.
+  const definedOptions = omitBy(
     { zoom: camera.zoom, bearing: camera.bearingDeg, pitch: camera.pitchDeg },
     isUndefined,
   );
   // flyTo zooms out over a long distance, where easeTo would request every tile on the way.
-  map.flyTo({ center: [lon, lat], ...angles, ...animation });
+  map.flyTo({ center: [lon, lat], ...definedOptions, ...animation });
 }
 
 function revealPosition(

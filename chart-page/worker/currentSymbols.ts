@@ -26,6 +26,7 @@ function listLatticePoints({ columnCount, rowCount }: SampleGrid, spacing: numbe
 function hashPoint({ firstX, firstY, spacing }: SampleGrid, [column, row]: GridPoint): number[] {
   const worldColumn = Math.floor(firstX / spacing) + column;
   const worldRow = Math.floor(firstY / spacing) + row;
+  // The sine hash that is common in shaders. Its constants are arbitrary.
   return [1, 2, 3].map(
     (seed) => Math.abs(Math.sin(worldColumn * 12.9898 + worldRow * 78.233 + seed) * 43758.5453) % 1,
   );

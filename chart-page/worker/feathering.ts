@@ -34,6 +34,7 @@ export function resampleWithFeathering(
     for (let band = 0; band < bandCount; band += 1) planes[band][index] = cells.planes[band][index];
   }
 
+  // The feathered validity is resampled as an extra plane, and replaces the computed one.
   const field = resampleGrid(
     { ...cells, planes: [...planes, validity] },
     columnOffsets,

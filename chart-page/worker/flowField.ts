@@ -1,7 +1,7 @@
 import type { GridPoint } from "./contours";
 import type { CellGrid } from "./resampling";
 
-export type Velocity = [eastwardMs: number, northwardMs: number];
+type Velocity = [eastwardMs: number, northwardMs: number];
 
 /** Slower water has no meaningful direction at the encoding's step of 0.01 m/s. */
 const MIN_SPEED_MS = 0.02;
@@ -30,7 +30,7 @@ export function interpolateVelocity(
   return Math.hypot(...velocity) >= MIN_SPEED_MS ? velocity : null;
 }
 
-/** Follows the flow for a fixed time. The length grows with the square root of the speed, so slow water stays visible. */
+/** The length grows with the square root of the speed, so that slow water stays visible. */
 export function traceStreamline(cells: CellGrid, start: GridPoint): GridPoint[] {
   const points = [start];
   for (let step = 0; step < STREAMLINE_STEP_COUNT; step += 1) {

@@ -8,7 +8,7 @@ export interface CellGrid {
 }
 
 export interface SampledField extends CellGrid {
-  /** The share of each sample's kernel weight that fell on cells with data, from 0 to 1. */
+  /** The fraction of each sample's kernel weight that fell on cells with data, from 0 to 1. */
   validity: Float32Array;
 }
 

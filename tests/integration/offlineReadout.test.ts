@@ -1,23 +1,17 @@
-import { WORLD_BOX } from "@core/geography";
 import { sortBy } from "es-toolkit";
 import * as fc from "fast-check";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { getRegionArea, listRegionKeys } from "@/offline/regions/regionTiles";
 import { downloadMissingTiles } from "@/offline/regions/tileDownload";
 import { listEntitledTileSets } from "@/offline/tileSets";
+import { WORLD_BOX } from "@core/geography";
+import { positionArbitrary } from "@tests/support/geographyArbitraries";
 import { startTileStores } from "@tests/support/nodeTileStores";
 import { serveSampleData } from "@tests/support/sampleApi";
 
 const MAX_ZOOMS = { vis: 1, sst: 0, chl: 0, currents: 0, bathy: 2 };
 const SELECTION = { dayCounts: { vis: 2, sst: 1, chl: 1, currents: 1 }, hasBathymetry: true };
 const WORLD_AREA = getRegionArea({ bounds: WORLD_BOX, zoom: 0 });
-
-const positionArbitrary = fc.noBias(
-  fc.record({
-    lat: fc.integer({ min: -90_000, max: 90_000 }).map((millidegrees) => millidegrees / 1000),
-    lon: fc.integer({ min: -180_000, max: 180_000 }).map((millidegrees) => millidegrees / 1000),
-  }),
-);
 
 let server;
 let stores;
@@ -43,11 +37,11 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-async function readPointsBothWays(pointCount, pickedDate = undefined) {
+async function readServerAndOfflineSamples(pointCount, pickedDate = undefined) {
   const serverSamples = [];
   const offlineSamples = [];
   // Sorted by longitude, so that each tile is decoded once.
-  for (const position of sortBy(fc.sample(positionArbitrary, pointCount), ["lon"])) {
+  for (const position of sortBy(fc.sample(fc.noBias(positionArbitrary), pointCount), ["lon"])) {
     serverSamples.push(await stores.api.fetchPoint(position, pickedDate));
     offlineSamples.push(
       (await stores.cachedPoints.readCachedPoint(position, { pickedDate })).sample,
@@ -57,16 +51,17 @@ async function readPointsBothWays(pointCount, pickedDate = undefined) {
 }
 
 it("reads 1,000 random points the same offline as from /point", async () => {
-  const { serverSamples, offlineSamples } = await readPointsBothWays(1000);
+  const { serverSamples, offlineSamples } = await readServerAndOfflineSamples(1000);
 
   expect(offlineSamples).toEqual(serverSamples);
+  // Two lists of empty readouts would also be equal.
   expect(new Set(offlineSamples.map(({ visQuality }) => visQuality))).toEqual(
     new Set(["satellite", "dilated", "none"]),
   );
 });
 
 it("reads the points of a picked day the same offline as from /point", async () => {
-  const { serverSamples, offlineSamples } = await readPointsBothWays(100, previousDate);
+  const { serverSamples, offlineSamples } = await readServerAndOfflineSamples(100, previousDate);
 
   expect(offlineSamples).toEqual(serverSamples);
 });

@@ -3,7 +3,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { createFieldResponse } from "@tests/chart-page/support/grids";
 import sharp from "sharp";
 
-export const VIEWPORT = { width: 300, height: 400 };
+const VIEWPORT = { width: 300, height: 400 };
 export const CENTER = { x: 150, y: 200 };
 export const OPEN_OCEAN = { lat: 28, lon: -40, zoom: 7 };
 export const VISIBILITY = { layerId: "vis", date: "2027-01-07", maxZoom: 4 };
