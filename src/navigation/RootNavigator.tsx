@@ -1,4 +1,5 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { isLiquidGlassAvailable } from "expo-glass-effect";
 import { Stack } from "expo-router";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router/react-navigation";
 import * as SplashScreen from "expo-splash-screen";
@@ -38,6 +39,9 @@ function createNavigationTheme({ isDark, colors }: Theme) {
 export function RootNavigator() {
   const theme = useTheme();
   useEffect(() => SplashScreen.hide(), []);
+  // A header with a large title is transparent by default, so content would scroll behind the
+  // title. iOS 26 fades that content itself, and hides a large title that has a background.
+  const backgroundColor = isLiquidGlassAvailable() ? undefined : theme.colors.background;
 
   return (
     <GestureHandlerRootView>
@@ -45,7 +49,7 @@ export function RootNavigator() {
         <ThemeProvider value={createNavigationTheme(theme)}>
           <BottomSheetModalProvider>
             <StatusBar style="auto" />
-            <Stack screenOptions={SCREEN_OPTIONS}>
+            <Stack screenOptions={{ ...SCREEN_OPTIONS, headerStyle: { backgroundColor } }}>
               <Stack.Screen name="index" options={{ headerShown: false }} />
               <Stack.Screen
                 name="paywall"

@@ -17,7 +17,13 @@ interface ScreenProps extends PropsWithChildren {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   headerActions: { flexDirection: "row", alignItems: "center" },
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  content: {
+    // On iOS the scroll view extends under a large title, which covers about a fifth of it.
+    ...(Platform.OS === "ios" ? { minHeight: "80%" } : { flexGrow: 1 }),
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
 
