@@ -2,7 +2,7 @@ import * as Location from "expo-location";
 import { Linking } from "react-native";
 import type { Position } from "@core/geography";
 import { logger } from "../logger";
-import type { LocationProvider, Unsubscribe } from "../services";
+import type { LocationPermission, LocationProvider, Unsubscribe } from "../services";
 
 /** An older position would place a moving boat in the wrong visibility cell. */
 const MAX_LAST_KNOWN_AGE_MS = 5 * 60_000;
@@ -43,9 +43,19 @@ function watchPosition(onPosition: (position: Position) => void): Unsubscribe {
   };
 }
 
+async function getPermission(): Promise<LocationPermission> {
+  return (await Location.getForegroundPermissionsAsync()).status;
+}
+
+async function requestPermission(): Promise<LocationPermission> {
+  // Android would prompt a user who has allowed only the approximate location again.
+  if ((await getPermission()) === "granted") return "granted";
+  return (await Location.requestForegroundPermissionsAsync()).status;
+}
+
 export const phoneLocation: LocationProvider = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission,
+  requestPermission,
   openSystemSettings: () => Linking.openSettings(),
   watchPosition,
 };

@@ -17,9 +17,18 @@ beforeEach(() => {
 });
 
 it("returns the status of a permission request", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "undetermined" });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
 
   expect(await phoneLocation.requestPermission()).toBe("denied");
+});
+
+it("does not request a permission that is already granted", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+
+  await phoneLocation.requestPermission();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it("reports the last known position before the first fix", async () => {
