@@ -10,7 +10,7 @@ interface InlineNoticeProps {
   children: string;
 }
 
-/** One remark with an icon. A `danger` notice is announced to screen readers. */
+/** One remark with an icon. */
 export function InlineNotice({ icon, color = "textSecondary", children }: InlineNoticeProps) {
   return (
     <View style={styles.notice}>

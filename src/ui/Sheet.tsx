@@ -8,7 +8,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import Animated, { SlideOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetTitleBar } from "./SheetTitleBar";
@@ -57,12 +57,22 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-function SheetContent({ children }: PropsWithChildren) {
+/** Keeps VoiceOver out of the screen below a modal sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function SheetContent({ onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"
+      onAccessibilityEscape={onClose}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}
@@ -90,7 +100,7 @@ export function Sheet({ onClose, children, ...detentProps }: SheetProps & Detent
   return (
     <Animated.View exiting={SlideOutDown} style={[StyleSheet.absoluteFill, styles.container]}>
       <BottomSheet {...commonProps} {...detentProps} onClose={onClose}>
-        <SheetContent>{children}</SheetContent>
+        <SheetContent onClose={onClose}>{children}</SheetContent>
       </BottomSheet>
     </Animated.View>
   );
@@ -100,7 +110,11 @@ export function Sheet({ onClose, children, ...detentProps }: SheetProps & Detent
 export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetProps) {
   const commonProps = useCommonSheetProps(onClose);
   const sheetRef = useRef<BottomSheetModal>(null);
-  useEffect(() => sheetRef.current?.present(), []);
+  useEffect(() => {
+    // A sheet rises only above the keyboard of its own fields, and would open behind any other.
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
   return (
     <BottomSheetModal
       {...commonProps}
@@ -108,9 +122,10 @@ export function ModalSheet({ title, subtitle, onClose, children }: ModalSheetPro
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
       onDismiss={onClose}
     >
-      <SheetContent>
+      <SheetContent onClose={onClose}>
         <SheetTitleBar title={title} subtitle={subtitle} onClose={onClose} />
         {children}
       </SheetContent>

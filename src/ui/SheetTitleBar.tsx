@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { SPACING } from "./theme";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface SheetTitleBarProps {
   title: string;
@@ -12,6 +13,7 @@ interface SheetTitleBarProps {
 
 export function SheetTitleBar({ title, subtitle, onClose }: SheetTitleBarProps) {
   const { t } = useTranslation();
+  useAnnouncement(title);
   return (
     <View style={styles.bar}>
       <View style={styles.titles}>

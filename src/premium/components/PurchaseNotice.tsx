@@ -1,7 +1,7 @@
-import { useEffect, type ComponentProps } from "react";
+import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { InlineNotice } from "@/ui/InlineNotice";
+import { useAnnouncement } from "@/ui/useAnnouncement";
 import type { PurchaseOutcome } from "../hooks/usePurchases";
 
 type NoticeStyle = Omit<ComponentProps<typeof InlineNotice>, "children">;
@@ -18,10 +18,6 @@ const NOTICE_STYLES: Record<PurchaseOutcome, NoticeStyle> = {
 export function PurchaseNotice({ outcome }: { outcome: PurchaseOutcome }) {
   const { t } = useTranslation();
   const message = t(`premium.outcomes.${outcome}`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return <InlineNotice {...NOTICE_STYLES[outcome]}>{message}</InlineNotice>;
 }
