@@ -54,9 +54,10 @@ export function createChartBridge(dependencies: BridgeDependencies) {
 
   function handlePageMessage(json: string): void {
     const [, message] = attempt(() => pageMessageSchema.parse(JSON.parse(json)));
-    if (message) dispatchMessage(message);
+    if (message) return dispatchMessage(message);
+
     // The message is not logged, because it can hold coordinates.
-    else logger.warn("the chart page sent a message that does not match pageMessageSchema");
+    logger.warn("the chart page sent a message that does not match pageMessageSchema");
   }
 
   return { state, handlePageMessage };

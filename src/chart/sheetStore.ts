@@ -1,14 +1,14 @@
 import { proxy, ref } from "valtio";
 import type { Position } from "@core/geography";
 
-type ChartSheet =
+type OpenSheet =
   { kind: "readout"; position: Position } | { kind: "layers" } | { kind: "download" };
 
 /** The one sheet that is open over the chart. */
 export function createSheetStore() {
-  const state = proxy<{ sheet: ChartSheet | null }>({ sheet: null });
+  const state = proxy<{ sheet: OpenSheet | null }>({ sheet: null });
 
-  function openSheet(sheet: ChartSheet): void {
+  function openSheet(sheet: OpenSheet): void {
     state.sheet = ref(sheet);
   }
 

@@ -35,11 +35,11 @@ export function createActiveLayers(
   function getPickedDate(overlayId: DatedLayerId): DataDate | undefined {
     const { pickedDate } = selection.session;
     const layer = catalog.findLayer(overlayId);
-    if (!pickedDate || !layer?.latestDate || !findPublishedDate(layer, pickedDate))
-      return undefined;
-    return canPickDate(pickedDate, layer.latestDate, premium.state.isPremium)
-      ? pickedDate
-      : undefined;
+    if (!pickedDate || !layer?.latestDate) return undefined;
+
+    const hasData = findPublishedDate(layer, pickedDate) !== null;
+    const isEntitled = canPickDate(pickedDate, layer.latestDate, premium.state.isPremium);
+    return hasData && isEntitled ? pickedDate : undefined;
   }
 
   function deriveState(): ActiveLayersState {

@@ -13,16 +13,16 @@ const selectionSchema = z.object({
   hasContours: z.boolean(),
   opacityPercents: z.record(layerIdSchema, z.int().min(0).max(MAX_OPACITY_PERCENT)),
 });
-type Selection = z.infer<typeof selectionSchema>;
+type StoredSelection = z.infer<typeof selectionSchema>;
 
-const SELECTION_RECORD: RecordDefinition<Selection> = {
+const SELECTION_RECORD: RecordDefinition<StoredSelection> = {
   name: "layerSelection",
   subject: "settings",
   version: 1,
   schema: selectionSchema,
 };
 
-export const DEFAULT_SELECTION: Selection = {
+export const DEFAULT_SELECTION: StoredSelection = {
   overlayId: "vis",
   isBathymetryShaded: true,
   hasContours: true,

@@ -19,8 +19,8 @@ import { getCompassPoint } from "./compassPoints";
 import type { PointReadout } from "./pointReadout";
 
 export type ReadoutField =
-  /** `ownDate` is null when the value has the readout's date, or is undated. */
-  | { status: "value"; quantity: Quantity; ownDate: DataDate | null }
+  /** `observationDate` is null when the value has the readout's date, or is undated. */
+  | { status: "value"; quantity: Quantity; observationDate: DataDate | null }
   | { status: "locked" | "loading" | "uncached" | "missing" | "nearShore" };
 
 export interface FieldOptions {
@@ -41,7 +41,7 @@ function formatCurrent(
   return { value: speed.value, unit: t("readout.flowUnit", { unit: speed.unit, direction }) };
 }
 
-function formatValue(
+function formatLayerValue(
   layerId: ValueLayerId,
   sample: PointSample,
   units: UnitSystem,
@@ -81,18 +81,18 @@ export function getReadoutField(
   if (!readout) return { status: "loading" };
 
   const { sample, coarseLayerIds } = readout;
-  const quantity = formatValue(layerId, sample, units);
+  const quantity = formatLayerValue(layerId, sample, units);
   if (!quantity) return getEmptyField(layerId, readout);
   // A depth is the mean of a 600 m cell.
   if (layerId === "bathy")
-    return { status: "value", quantity: markApproximate(quantity), ownDate: null };
+    return { status: "value", quantity: markApproximate(quantity), observationDate: null };
 
   const observation = sample.observations[layerId];
   const isApproximate = observation?.quality === "dilated" || coarseLayerIds.includes(layerId);
   return {
     status: "value",
     quantity: markApproximate(quantity, isApproximate),
-    ownDate: observation && observation.date !== sample.date ? observation.date : null,
+    observationDate: observation && observation.date !== sample.date ? observation.date : null,
   };
 }
 
@@ -100,7 +100,7 @@ export function getFieldLabel(layerId: ValueLayerId): string {
   return t(`readout.fields.${layerId}`);
 }
 
-export function formatOwnDate(date: DataDate): string {
+export function formatObservationDate(date: DataDate): string {
   return t("readout.fieldDate", { date: formatShortDate(date) });
 }
 
@@ -116,7 +116,7 @@ export function formatField(layerId: ValueLayerId, field: ReadoutField): string 
     label: getFieldLabel(layerId),
     value: formatFieldValue(field),
   });
-  return field.status === "value" && field.ownDate
-    ? `${line} ${formatOwnDate(field.ownDate)}`
+  return field.status === "value" && field.observationDate
+    ? `${line} ${formatObservationDate(field.observationDate)}`
     : line;
 }

@@ -20,10 +20,10 @@ export function ChartFooter({ isSheetOpen, sheetY }: ChartFooterProps) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.footer, { paddingBottom }]}>
       <View style={styles.controls}>
-        <ControlColumn restingY={legendY} sheetY={sheetY}>
+        <ControlColumn anchorY={legendY} sheetY={sheetY}>
           <NavigationControls />
         </ControlColumn>
-        <ControlColumn restingY={legendY} sheetY={sheetY}>
+        <ControlColumn anchorY={legendY} sheetY={sheetY}>
           <ViewControls />
         </ControlColumn>
       </View>

@@ -11,7 +11,7 @@ import { wrapToModulus } from "@core/numbers";
 import { CONTROL_SIZE } from "../chartLayout";
 
 /** The interval between the page's reports during a gesture. */
-const TURN_DURATION_MS = 100;
+const ROTATION_DURATION_MS = 100;
 
 export function CompassButton() {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function CompassButton() {
       // The shorter turn keeps the needle from spinning when the bearing passes 180°.
       unwrappedDeg +=
         wrapToModulus(chart.liveView.camera.bearingDeg - unwrappedDeg + 180, 360) - 180;
-      bearingDeg.set(withTiming(unwrappedDeg, { duration: TURN_DURATION_MS }));
+      bearingDeg.set(withTiming(unwrappedDeg, { duration: ROTATION_DURATION_MS }));
     });
   }, [chart, bearingDeg]);
 

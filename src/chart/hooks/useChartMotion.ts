@@ -8,13 +8,13 @@ import type { ChartLayers } from "@core/chartMessages";
 export function useChartMotion(): ChartLayers["motion"] {
   const isFocused = useIsFocused();
   const { isForeground } = useSnapshot(useStores().chartPage.state);
-  const [isMotionReduced, setMotionReduced] = useState(false);
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
     const subscription = AccessibilityInfo.addEventListener(
       "reduceMotionChanged",
-      setMotionReduced,
+      setIsMotionReduced,
     );
     return () => subscription.remove();
   }, []);

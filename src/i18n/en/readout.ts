@@ -38,7 +38,7 @@ export const readout = {
   },
   nearby: {
     title: "Clearest nearby: {{visibility}}",
-    course: "{{distance}} {{direction}}",
+    distanceAndDirection: "{{distance}} {{direction}}",
   },
   directions: {
     N: "north",

@@ -39,7 +39,7 @@ export function DateScrubber({ width }: { width: number }) {
     onScrub: handleScrub,
   });
 
-  function handlePress(day: ScrubberDay): void {
+  function handleDayPress(day: ScrubberDay): void {
     if (consumeReleaseClick()) return;
     if (day.availability === "locked") openPaywall(() => pickDay(day));
     else pickDay(day);
@@ -55,7 +55,7 @@ export function DateScrubber({ width }: { width: number }) {
               day={day}
               width={dayWidth}
               isSelected={day.date === overlayDate}
-              onPress={() => handlePress(day)}
+              onPress={() => handleDayPress(day)}
             />
           ))}
         </Animated.View>

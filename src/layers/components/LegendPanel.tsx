@@ -22,9 +22,9 @@ export function LegendPanel() {
   const { activeLayers, chartBridge, connectivity } = useStores();
   const { overlayId, overlayDate, pickedDate } = useSnapshot(activeLayers.state);
   const { hasProbed } = useSnapshot(connectivity.state);
-  const pageReport = useSnapshot(chartBridge.state);
+  const bridgeState = useSnapshot(chartBridge.state);
   const layer = useLayer(overlayId);
-  const [isScrubberOpen, setScrubberOpen] = useState(false);
+  const [isScrubberOpen, setIsScrubberOpen] = useState(false);
   const width = Math.min(useWindowDimensions().width - 2 * SPACING.lg, MAX_PANEL_WIDTH);
 
   return (
@@ -47,7 +47,7 @@ export function LegendPanel() {
             isHighlighted={pickedDate !== undefined}
             aria-label={t("layers.dateChip", { date: formatWeekdayDate(overlayDate) })}
             aria-expanded={isScrubberOpen}
-            onPress={() => setScrubberOpen(!isScrubberOpen)}
+            onPress={() => setIsScrubberOpen(!isScrubberOpen)}
           />
         )}
         {!overlayDate && hasProbed && (
@@ -60,7 +60,7 @@ export function LegendPanel() {
       {isScrubberOpen && overlayDate && <DateScrubber width={width - 2 * SPACING.lg} />}
       <Legend
         layerId={overlayId}
-        fittedRange={overlayId === "sst" ? pageReport.temperatureRange : null}
+        fittedRange={overlayId === "sst" ? bridgeState.temperatureRange : null}
       />
     </GlassPanel>
   );

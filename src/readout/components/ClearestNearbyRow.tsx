@@ -12,7 +12,7 @@ import type { PointSample } from "@core/apiSchemas";
 import type { Position } from "@core/geography";
 import { getCompassPoint } from "../compassPoints";
 import { useClearestNearby } from "../hooks/useClearestNearby";
-import { formatOwnDate } from "../readoutFields";
+import { formatObservationDate } from "../readoutFields";
 
 interface ClearestNearbyRowProps {
   sample: PointSample;
@@ -29,11 +29,14 @@ export function ClearestNearbyRow({ sample, onSelect }: ClearestNearbyRowProps) 
   const title = t("readout.nearby.title", {
     visibility: joinQuantity(formatVisibility(nearby.visM, units)),
   });
-  const course = t("readout.nearby.course", {
+  const distanceAndDirection = t("readout.nearby.distanceAndDirection", {
     distance: joinQuantity(formatDistance(nearby.distanceM, units)),
     direction: t(`readout.directions.${getCompassPoint(nearby.bearingDeg)}`),
   });
-  const details = compact([course, nearby.date !== sample.date && formatOwnDate(nearby.date)]);
+  const details = compact([
+    distanceAndDirection,
+    nearby.date !== sample.date && formatObservationDate(nearby.date),
+  ]);
   return (
     <Touchable
       aria-label={[title, ...details].join(", ")}

@@ -36,6 +36,8 @@ const COLUMN_FLEX: Record<ValueLayerId, number> = {
 
 /** The narrowest screen on which three figures fit at full size. */
 const FULL_SIZE_SCREEN_WIDTH = 390;
+
+/** The loss of screen width that makes the figures 1 pt smaller. */
 const SCREEN_POINTS_PER_FONT_POINT = 12;
 
 /** The values under the crosshair. It is the only component that renders during a pan. */

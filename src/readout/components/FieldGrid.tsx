@@ -7,7 +7,12 @@ import { Touchable } from "@/ui/Touchable";
 import type { ValueLayerId } from "@core/layers";
 import { useFieldOptions } from "../hooks/useFieldOptions";
 import type { PointReadout } from "../pointReadout";
-import { formatField, formatOwnDate, getFieldLabel, getReadoutField } from "../readoutFields";
+import {
+  formatField,
+  formatObservationDate,
+  getFieldLabel,
+  getReadoutField,
+} from "../readoutFields";
 import { FieldValue } from "./FieldValue";
 
 const GRID_LAYER_IDS = ["sst", "bathy", "currents", "chl"] as const;
@@ -31,8 +36,8 @@ function FieldCard({ layerId, readout }: FieldGridProps & { layerId: ValueLayerI
     <Card style={styles.card}>
       <Text variant="caption">{getFieldLabel(layerId)}</Text>
       <FieldValue field={field} />
-      {field.status === "value" && field.ownDate && (
-        <Text variant="caption">{formatOwnDate(field.ownDate)}</Text>
+      {field.status === "value" && field.observationDate && (
+        <Text variant="caption">{formatObservationDate(field.observationDate)}</Text>
       )}
     </Card>
   );

@@ -32,7 +32,7 @@ export function ReadoutSheet({
   const isShortScreen = useMaxSheetHeight() < FULL_READOUT_HEIGHT;
   const { onClose } = sheetProps;
 
-  // Once the spot is saved, its site marker takes the readout's place.
+  // Once the spot is saved, its site marker replaces the readout.
   useEffect(() => {
     const initialSiteCount = sites.state.sites.length;
     return subscribe(sites.state, () => {

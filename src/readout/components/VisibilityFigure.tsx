@@ -30,7 +30,7 @@ export function VisibilityFigure({ readout, visM }: { readout: PointReadout; vis
         <View
           accessible
           role="group"
-          aria-label={formatField("vis", { status: "value", quantity, ownDate: null })}
+          aria-label={formatField("vis", { status: "value", quantity, observationDate: null })}
         >
           <Text variant="caption">{t("readout.fields.vis")}</Text>
           <QuantityText variant="display" quantity={quantity} />

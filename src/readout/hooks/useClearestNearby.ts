@@ -12,6 +12,7 @@ export function useClearestNearby({ lat, lon, visM }: PointSample): ClearestNear
   const isOffline = useIsOffline();
   const [nearby, setNearby] = useState<ClearestNearby | null>(null);
 
+  // A change of `visibilityDate` or `isOffline` changes which tiles the search reads.
   useEffect(() => {
     let isCurrent = true;
     loadClearestNearby(stores, { lat, lon }, visM, pickedDate).then(

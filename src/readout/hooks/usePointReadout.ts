@@ -15,6 +15,7 @@ export function usePointReadout(position: Position) {
   const [readout, setReadout] = useState<PointReadout | null>(null);
   const [retryCount, setRetryCount] = useState(0);
 
+  // The dependencies after `pickedDate` are not read here. A change of one repeats the load.
   useEffect(() => {
     const controller = new AbortController();
     void loadPointReadout(stores, {

@@ -22,7 +22,7 @@ export function useVisiblePosition(position: Position, isCentered: boolean) {
   useEffect(() => {
     if (sheetHeight === null) return;
     const stripTop = insets.top + BADGE_HEIGHT;
-    // The page centres a position that is outside the insets, which holds for any once they meet.
+    // The page centres only a position outside the insets. Insets that meet leave every one outside.
     const margin = isCentered ? (screenHeight - sheetHeight - stripTop) / 2 : 0;
     chart.moveCamera({
       kind: "reveal",
