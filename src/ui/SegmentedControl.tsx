@@ -9,10 +9,12 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** For a control beside a label. In Yoga, growing segments would widen it to the whole row. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
-  const { label, options, value, onChange } = props;
+  const { label, options, value, onChange, isCompact } = props;
   const { colors } = useTheme();
   return (
     <View
@@ -29,7 +31,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flexGrow: isCompact ? 0 : 1 }]}
           >
             <View
               style={[
@@ -54,7 +56,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: RADII.pill },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  segment: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   thumb: {
     flexGrow: 1,
     alignItems: "center",

@@ -26,6 +26,7 @@ function UnitsControl() {
       }))}
       value={useUnits()}
       onChange={settings.setUnits}
+      isCompact
     />
   );
 }
