@@ -28,6 +28,7 @@ export async function checkWorkers(): Promise<void> {
     getGlobalDispatcher().ping(PING_TIMEOUT_MS),
     withTimeout(() => tileWorker.answerPing(), PING_TIMEOUT_MS).catch(() => false),
   ]);
-  if (!isMapWorkerAlive || !isTileWorkerAlive)
+  if (!isMapWorkerAlive || !isTileWorkerAlive) {
     reportFailure(`a worker did not answer within ${PING_TIMEOUT_MS} ms`);
+  }
 }

@@ -28,8 +28,9 @@ export function createChildProcesses(): ChildProcesses {
       });
       children.push(child);
       const { failed, exitCode, signal } = await child;
-      if (failed)
+      if (failed) {
         throw new SetupError(`${scriptPath} ended with ${signal ?? `exit code ${exitCode}`}.`);
+      }
     },
     async stopAll() {
       cancellation.abort();

@@ -50,8 +50,9 @@ describe("the projects from expo prebuild", () => {
 
   beforeAll(async () => {
     projectDirectory = await mkdtemp(join(tmpdir(), "photic-prebuild-"));
-    for (const path of INPUT_PATHS)
+    for (const path of INPUT_PATHS) {
       await cp(path, join(projectDirectory, path), { recursive: true });
+    }
     await symlink(resolve("node_modules"), join(projectDirectory, "node_modules"));
     await execa("expo", ["prebuild", "--no-install"], {
       cwd: projectDirectory,

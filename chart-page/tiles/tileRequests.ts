@@ -11,8 +11,9 @@ export function requestTile(tile: RequestedTile, signal: AbortSignal): Promise<T
   return new Promise((resolve, reject) => {
     resolversByRequestId.set(requestId, resolve);
     signal.addEventListener("abort", () => {
-      if (resolversByRequestId.delete(requestId))
+      if (resolversByRequestId.delete(requestId)) {
         postToApp({ type: "cancelTileRequest", requestId });
+      }
       reject(signal.reason);
     });
     postToApp({ type: "requestTile", requestId, tile });

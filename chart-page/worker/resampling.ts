@@ -89,15 +89,17 @@ function isUniform(plane: Float32Array): boolean {
 
 function createValidityMask(plane: Float32Array): Float32Array {
   const mask = new Float32Array(plane.length);
-  for (let index = 0; index < mask.length; index += 1)
+  for (let index = 0; index < mask.length; index += 1) {
     mask[index] = Number.isNaN(plane[index]) ? 0 : 1;
+  }
   return mask;
 }
 
 function applyMask(plane: Float32Array, mask: Float32Array): Float32Array {
   const result = new Float32Array(plane.length);
-  for (let index = 0; index < mask.length; index += 1)
+  for (let index = 0; index < mask.length; index += 1) {
     result[index] = mask[index] === 0 ? 0 : plane[index];
+  }
   return result;
 }
 

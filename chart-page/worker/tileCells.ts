@@ -42,8 +42,9 @@ function decodeBand(layerId: ValueLayerId, band: BandPlanes): Float32Array {
 
 function decodeAges(flags: Uint8Array): Float32Array {
   const plane = new Float32Array(TILE_CELL_COUNT);
-  for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex += 1)
+  for (let cellIndex = 0; cellIndex < TILE_CELL_COUNT; cellIndex += 1) {
     plane[cellIndex] = getAgeDays(flags[cellIndex]);
+  }
   return plane;
 }
 
@@ -74,8 +75,9 @@ function enlargeAncestor(
 
 function decodeTileCells({ key, response }: AvailableTile<ValueTileKey>): CellGrid {
   const { bandCount } = VALUE_ENCODINGS[key.layerId];
-  if (response.status === "empty")
+  if (response.status === "empty") {
     return convertTileToCells(key.layerId, createValueTile(bandCount));
+  }
 
   const cells = convertTileToCells(
     key.layerId,

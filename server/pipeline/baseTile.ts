@@ -62,8 +62,9 @@ function encodeBand(
     const rowOffset = row * TILE_SIZE;
     for (let column = 0; column < rowValues.length; column++) {
       const value = rowValues[column];
-      if (!Number.isNaN(value))
+      if (!Number.isNaN(value)) {
         writeCellCode(band, rowOffset + column, encodeValue(encoding, value));
+      }
     }
   }
 }

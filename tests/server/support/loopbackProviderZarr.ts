@@ -86,8 +86,9 @@ export async function buildZarrStore(
   }
 
   const planes = new Map<Field, Map<string, Uint8Array>>();
-  for (const field of new Set(timeSteps.flat()))
+  for (const field of new Set(timeSteps.flat())) {
     planes.set(field, await encodePlane(field, layout));
+  }
 
   const surfaceKey = elevations ? `${elevations.indexOf(Math.max(...elevations))}.` : "";
   variables.forEach((variable, variableIndex) => {

@@ -19,8 +19,9 @@ function putProduct(productId: string) {
   const matrixSetPath = `/gibs/${productId}/default/${DATE}/GoogleMapsCompatible_Level9`;
   for (const z of range(4)) {
     for (const y of range(2 ** z)) {
-      for (const x of range(2 ** z))
+      for (const x of range(2 ** z)) {
         provider.files.set(`${matrixSetPath}/${z}/${y}/${x}.jpeg`, JPEG);
+      }
     }
   }
 }
