@@ -4,8 +4,8 @@ import type { CachedPoints } from "@/offline/tiles/cachedPoints";
 import type { Site } from "../siteSchema";
 import type { ConditionsStore } from "./conditionsStore";
 import {
-  createCachedReading,
   createHistory,
+  findCachedReading,
   findRecentReading,
   pickNewerReading,
 } from "./siteConditions";
@@ -82,14 +82,11 @@ export function listCacheTasks(
   sites: Site[],
 ): RefreshTask[] {
   return createTasks(sites, async (site) => {
-    const { sample, coarseLayerIds } = await cachedPoints.readCachedPoint(site, {
-      layerIds: SITE_LAYER_IDS,
-    });
-    const { vis, sst } = sample.observations;
-    const cachedVisibility = createCachedReading(sample.visM, vis, coarseLayerIds.includes("vis"));
-    const cachedTemperature = createCachedReading(sample.sstC, sst, coarseLayerIds.includes("sst"));
-
+    const cachedPoint = await cachedPoints.readCachedPoint(site, { layerIds: SITE_LAYER_IDS });
     const stored = conditions.getConditions(site);
+    const cachedVisibility = findCachedReading(cachedPoint, "vis", stored.history);
+    const cachedTemperature = findCachedReading(cachedPoint, "sst", stored.history);
+
     const visibility = pickNewerReading(stored.visibility, cachedVisibility);
     const temperature = pickNewerReading(stored.temperature, cachedTemperature);
     if (visibility !== stored.visibility || temperature !== stored.temperature) {

@@ -1,10 +1,6 @@
 import { z } from "zod";
-import {
-  HISTORY_DAY_COUNT,
-  MONTH_COUNT,
-  type HistoryDay,
-  type Observation,
-} from "@core/apiSchemas";
+import type { CachedPoint } from "@/offline/tiles/cachedPoints";
+import { HISTORY_DAY_COUNT, MONTH_COUNT, type HistoryDay } from "@core/apiSchemas";
 import { addDays, countDaysBetween, dataDateSchema, type DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
 import { MAX_AGE_DAYS } from "@core/valueTile";
@@ -92,12 +88,23 @@ export function findRecentReading(
   return ageDays <= MAX_AGE_DAYS ? reading : undefined;
 }
 
-export function createCachedReading(
-  value: number | null,
-  observation: Observation | null,
-  isCoarse: boolean,
+/** Returns the layer's reading from the cached tiles, unless `history` already accounts for its day. */
+export function findCachedReading(
+  { sample, coarseLayerIds }: CachedPoint,
+  layerId: "vis" | "sst",
+  history?: History,
 ): Reading | undefined {
+  const column = layerId === "vis" ? "visM" : "sstC";
+  const value = sample[column];
+  const observation = sample.observations[layerId];
   if (value === null || !observation) return undefined;
+
+  // A coarse cell has the mean of the water around the site even on a day that the site was clouded.
+  const isCoarse = coarseLayerIds.includes(layerId);
+  const lastKnownDate =
+    history && (isCoarse ? history.lastDate : findLastReading(history, column)?.date);
+  if (lastKnownDate && observation.date <= lastKnownDate) return undefined;
+
   const isApproximate = isCoarse || observation.quality === "dilated";
   return { value, date: observation.date, isApproximate };
 }

@@ -159,6 +159,26 @@ describe("offline", () => {
 
     expect(app.getConditions().visibility).toMatchObject(expectedReading);
   });
+
+  it("ignores a coarse tile of a day on which the site was under cloud", async () => {
+    const app = await startWithHistory([18, null]);
+    await app.loadTile(createKey({ position: SITE, z: 1 }));
+
+    await app.setConnected(false);
+    await runPendingWork();
+
+    expect(app.getConditions().visibility).toMatchObject({ value: 18, date: "2027-01-07" });
+  });
+
+  it("ignores a cached tile that is older than the history's last reading", async () => {
+    const app = await startWithHistory([18, null, null, null, null, null, null]);
+    await app.loadTile(createKey({ position: SITE, date: "2026-12-20" }));
+
+    await app.setConnected(false);
+    await runPendingWork();
+
+    expect(app.getConditions().visibility).toBeUndefined();
+  });
 });
 
 describe("storage", () => {
