@@ -1,13 +1,12 @@
-import dayjs from "dayjs";
 import { range } from "es-toolkit";
+import { formatWeekdayDate } from "@/i18n/dates";
 import { addDays } from "@core/dataDates";
-import { expect, fetchApiJson, test } from "@tests/e2e/support/fixtures";
+import { expect, fetchApiJson, fetchVisibilityLayer, test } from "@tests/e2e/support/fixtures";
 import { findCellPosition, MAX_CELL_OFFSET } from "@tests/e2e/support/sampleCells";
 
 const TROPICAL_ATLANTIC = [-45, 0, -22.5, 22.5];
 const NORTH_ATLANTIC = [-67.5, 0, -22.5, 67.5];
 
-const formatDate = (date) => dayjs(date).format("ddd D MMM");
 const readOverlay = (app) => app.evaluateInChart(() => window.receivedOverlay);
 
 // The map's style does not name the overlay's date, so the chart page records what it receives.
@@ -84,7 +83,7 @@ test("acceptance 12: after today's temperature run failed, the layer shows yeste
   await page.getByRole("radio", { name: "Temperature" }).click();
   await app.getButton("Close").click();
 
-  await expect(app.getButton(`Date: ${formatDate(yesterday)}`)).toBeVisible();
+  await expect(app.getButton(`Date: ${formatWeekdayDate(yesterday)}`)).toBeVisible();
   await app.waitForChart();
   expect(await readOverlay(app)).toMatchObject({ layerId: "sst", date: yesterday });
   expect(await app.countChartFeatures("hatching")).toBe(0);
@@ -136,12 +135,14 @@ test("a day that was scrubbed to returns after the WebGL context is lost", async
   app,
   page,
 }) => {
-  const [{ latestDate }] = await fetchApiJson("/layers");
+  const { latestDate } = await fetchVisibilityLayer();
   const expectedOverlay = { layerId: "vis", date: addDays(latestDate, -2) };
   await app.open();
   await app.waitForChart();
   await app.getButton(/^Date:/).click();
-  const { x, y, width } = await app.getButton(formatDate(addDays(latestDate, -3))).boundingBox();
+  const { x, y, width } = await app
+    .getButton(formatWeekdayDate(addDays(latestDate, -3)))
+    .boundingBox();
   await page.mouse.move(x + 10, y + 10);
   await page.mouse.down();
   await page.mouse.move(x + 10 + 2.3 * width, y + 10, { steps: 8 });

@@ -1,29 +1,22 @@
 import { range, sumBy } from "es-toolkit";
 import sharp from "sharp";
 import { formatShortDate } from "@/i18n/dates";
+import { BYTES_PER_MB } from "@/i18n/units";
 import { DEFAULT_SELECTION } from "@/layers/layerSelection";
 import { encodeShard } from "@/offline/cache/shardRecord";
 import { formatTilePath } from "@core/tileKey";
-import { expect, fetchApiJson, test } from "@tests/e2e/support/fixtures";
+import { expect, fetchApiJson, fetchVisibilityLayer, test } from "@tests/e2e/support/fixtures";
 import { FLORIDA_KEYS } from "@tests/e2e/support/previewApp";
 import { createTileFiles, listTileFiles } from "@tests/e2e/support/tileDirectory";
 
-const MB = 1_000_000;
 const FLORIDA_STRAITS = { lat: 24.2, lon: -80.4 };
 const INDIAN_OCEAN = { lat: -20, lon: 80, zoom: 6 };
 
 /** Leaves room for land and for the sample clouds, which move with the date. */
 const MIN_OVERLAY_SHARE = 0.2;
 
-function moveChart(app, { lat, lon, zoom }) {
-  return app.evaluateInChart((camera) => void chartMap.jumpTo(camera), {
-    center: [lon, lat],
-    zoom,
-  });
-}
-
 async function getOfflineBadge(app) {
-  const [{ latestDate }] = await fetchApiJson("/layers");
+  const { latestDate } = await fetchVisibilityLayer();
   return app.getText(`Offline – showing cached data from ${formatShortDate(latestDate)}`);
 }
 
@@ -59,18 +52,17 @@ async function expectOverlayAndReadout(app) {
   await expect(app.page.getByText(expectedText).last()).toBeVisible();
 }
 
-/** The preview's own files must still load, so only the API is cut off. */
-async function restartWithoutNetwork({ page }) {
-  await page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort("internetdisconnected"));
-  await page.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: false }));
-  await page.reload();
+async function restartWithoutNetwork(app) {
+  await app.blockApiRequests();
+  await app.page.addInitScript(() => Object.defineProperty(navigator, "onLine", { value: false }));
+  await app.page.reload();
 }
 
 test("acceptance 7: a viewed area draws and reads in airplane mode", async ({ app, context }) => {
   await openChart(app);
 
   await context.setOffline(true);
-  await moveChart(app, { ...FLORIDA_STRAITS, lat: 24.6, zoom: 7 });
+  await app.moveChart({ ...FLORIDA_STRAITS, lat: 24.6, zoom: 7 });
 
   await app.waitForChart();
   await expectOverlayAndReadout(app);
@@ -80,7 +72,7 @@ test("acceptance 8: an unviewed area is hatched in airplane mode", async ({ app,
   await openChart(app);
 
   await context.setOffline(true);
-  await moveChart(app, INDIAN_OCEAN);
+  await app.moveChart(INDIAN_OCEAN);
 
   await expect.poll(() => app.countChartFeatures("hatching")).toBeGreaterThan(0);
   await expect.poll(() => measureOverlayShare(app)).toBe(0);
@@ -97,7 +89,7 @@ test("acceptance 9: a full cache stays within 200 MB and drops its oldest tiles"
     return {
       key,
       filePath: formatTilePath(key),
-      bytes: 20 * MB,
+      bytes: 20 * BYTES_PER_MB,
       fetchedAtMs: timeMs,
       lastViewedAtMs: timeMs,
     };
@@ -110,8 +102,8 @@ test("acceptance 9: a full cache stays within 200 MB and drops its oldest tiles"
   await expect.poll(() => measureOverlayShare(app)).toBeGreaterThan(MIN_OVERLAY_SHARE);
   const files = await listTileFiles(page);
   const paths = files.map(({ filePath }) => filePath);
-  const [{ latestDate }] = await fetchApiJson("/layers");
-  expect(sumBy(files, ({ bytes }) => bytes)).toBeLessThanOrEqual(200 * MB);
+  const { latestDate } = await fetchVisibilityLayer();
+  expect(sumBy(files, ({ bytes }) => bytes)).toBeLessThanOrEqual(200 * BYTES_PER_MB);
   expect(oldTiles.filter(({ filePath }) => !paths.includes(filePath))).toEqual([oldTiles[0]]);
   expect(paths).toContain(`vis/${latestDate}/3/4/2`);
 });
@@ -119,7 +111,7 @@ test("acceptance 9: a full cache stays within 200 MB and drops its oldest tiles"
 test("hatching gives way to the overlay when the network returns", async ({ app, context }) => {
   await openChart(app, { lastCenter: INDIAN_OCEAN });
   await context.setOffline(true);
-  await moveChart(app, FLORIDA_KEYS);
+  await app.moveChart(FLORIDA_KEYS);
   await expect.poll(() => app.countChartFeatures("hatching")).toBeGreaterThan(0);
 
   await context.setOffline(false);
@@ -138,7 +130,7 @@ test("a downloaded region draws and reads at a deeper zoom after a cold start wi
 
   await restartWithoutNetwork(app);
   await app.waitForChart();
-  await moveChart(app, FLORIDA_KEYS);
+  await app.moveChart(FLORIDA_KEYS);
 
   await app.waitForChart();
   await expectOverlayAndReadout(app);

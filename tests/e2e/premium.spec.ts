@@ -1,6 +1,5 @@
 import { expect, test } from "@tests/e2e/support/fixtures";
-
-const SUBSCRIBE = "Subscribe for $39.99 a year";
+import { SUBSCRIBE_LABEL } from "@tests/e2e/support/previewApp";
 
 function getTemperatureRow(app) {
   return app.page.getByRole("radio", { name: /^Temperature/ });
@@ -22,7 +21,7 @@ test("acceptance 5: a free user's tap on the temperature layer opens the Paywall
   await app.open();
 
   await selectTemperatureLayer(app);
-  await expect(app.getButton(SUBSCRIBE)).toBeVisible();
+  await expect(app.getButton(SUBSCRIBE_LABEL)).toBeVisible();
   await app.getButton("Close").click();
 
   await expect(getTemperatureRow(app)).not.toBeChecked();
@@ -35,7 +34,7 @@ test("acceptance 6: buying a plan unlocks the temperature layer without a restar
   await app.open();
   await selectTemperatureLayer(app);
 
-  await app.getButton(SUBSCRIBE).click();
+  await app.getButton(SUBSCRIBE_LABEL).click();
 
   await expect(getTemperatureRow(app)).toBeChecked();
   await expectChartOverlay(app, "sst");

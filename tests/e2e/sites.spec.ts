@@ -1,5 +1,6 @@
 import { expect, fetchApiJson, test } from "@tests/e2e/support/fixtures";
-import { importPlotterFile, swipeElement } from "@tests/e2e/support/siteActions";
+import { importPlotterFile } from "@tests/e2e/support/siteActions";
+import { swipeElement } from "@tests/e2e/support/touchInput";
 import { createSite, DIVE_SITES, MARKUP_NAME } from "@tests/support/sites";
 
 const RED_SEA = createSite(10, { name: "Red Sea", lat: 25, lon: 36 });
@@ -7,7 +8,7 @@ const RAJA_AMPAT = createSite(11, { name: "Raja Ampat", lat: -0.5, lon: 130.1 })
 const [ALLIGATOR_REEF] = DIVE_SITES;
 
 function openWithSites(app, url, sites) {
-  return app.open({ url, isPremium: true, records: { sites: { sites } } });
+  return app.open({ url, isPremium: true, sites });
 }
 
 /** The sample clouds move with the date, so any one site may have no observed day. */

@@ -1,13 +1,17 @@
 import { expect, test } from "@tests/e2e/support/fixtures";
-
-const SUBSCRIBE = "Subscribe for $39.99 a year";
+import { SUBSCRIBE_LABEL } from "@tests/e2e/support/previewApp";
 
 const PAYWALL_SCENES = [
   { name: "loading", outcome: "unresponsive", expectedText: "Loading plans…" },
-  { name: "plans", outcome: "succeed", expectedText: SUBSCRIBE },
-  { name: "purchasing", outcome: "pending", button: SUBSCRIBE, expectedText: /^Waiting for/ },
-  { name: "cancelled", outcome: "cancel", button: SUBSCRIBE, expectedText: /^Purchase cancelled/ },
-  { name: "failed", outcome: "fail", button: SUBSCRIBE, expectedText: /didn’t go through/ },
+  { name: "plans", outcome: "succeed", expectedText: SUBSCRIBE_LABEL },
+  { name: "purchasing", outcome: "pending", button: SUBSCRIBE_LABEL, expectedText: /^Waiting for/ },
+  {
+    name: "cancelled",
+    outcome: "cancel",
+    button: SUBSCRIBE_LABEL,
+    expectedText: /^Purchase cancelled/,
+  },
+  { name: "failed", outcome: "fail", button: SUBSCRIBE_LABEL, expectedText: /didn’t go through/ },
   {
     name: "nothing-to-restore",
     outcome: "succeed",

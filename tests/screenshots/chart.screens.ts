@@ -29,7 +29,7 @@ test("chart: free user", async ({ app, page, saveScreenshot }) => {
   await changeLayers(page, ({ publishedDates }) => ({
     publishedDates: publishedDates.toSpliced(-3, 1),
   }));
-  await app.open({ records: { sites: { sites: SITES } } });
+  await app.open({ sites: SITES });
   await app.waitForChart();
   await saveScreenshot("chart-free");
 
@@ -94,7 +94,7 @@ test("chart: offline", async ({ app, context, saveScreenshot }) => {
   await expect(app.getText(/^Offline/)).toBeVisible();
   await saveScreenshot("chart-offline");
 
-  await app.evaluateInChart(() => void chartMap.jumpTo({ center: [130.6, -0.6] }));
+  await app.moveChart({ lat: -0.6, lon: 130.6, zoom: 6 });
   await expect.poll(() => app.countChartFeatures("hatching")).toBeGreaterThan(0);
   await app.waitForChart();
   await saveScreenshot("chart-hatched");
@@ -120,7 +120,7 @@ test("chart: first launch", async ({ app, page, saveScreenshot }) => {
 });
 
 test("chart: offline on first launch", async ({ app, page, saveScreenshot }) => {
-  await page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort());
+  await app.blockApiRequests();
   await app.open({ lastCenter: { ...FLORIDA_KEYS, zoom: 1 } });
   await expect(async () =>
     expect(await app.countChartFeatures("hatching")).toBeGreaterThan(0),

@@ -46,7 +46,7 @@ async function waitForSheet(app) {
 }
 
 test("download sheet", async ({ app, page, saveScreenshot }) => {
-  await app.open({ isPremium: true, records: { sites: { sites: DIVE_SITES } } });
+  await app.open({ isPremium: true, sites: DIVE_SITES });
   await app.waitForChart();
 
   await app.getButton("Download this view").click();
@@ -65,8 +65,8 @@ test("offline regions", async ({ app, page, saveScreenshot }) => {
   // Sinai lacks one tile, and Raja Ampat stalls on its last ones.
   await page.route("**/tiles/bathy/4/19/5", (route) => route.abort());
   await page.route("**/tiles/bathy/{3/13,4/27}/*", () => undefined);
-  const records = { sites: { sites: DIVE_SITES }, regions: { regions: await createRegions() } };
-  await app.open({ records, lastCenter: { lat: 33.3, lon: -118.4, zoom: 6 } });
+  const records = { regions: { regions: await createRegions() } };
+  await app.open({ sites: DIVE_SITES, records, lastCenter: { lat: 33.3, lon: -118.4, zoom: 6 } });
   await openOfflineRegions(app);
   await page.getByRole("progressbar", { name: "Downloading Raja Ampat" }).waitFor();
   await waitForThumbnails(page, 5);
@@ -104,7 +104,7 @@ test("offline regions", async ({ app, page, saveScreenshot }) => {
 async function openWithoutServer(app, maxZoom, createStoredRegions = (_layers) => []) {
   const [visibility, ...otherLayers] = await fetchApiJson("/layers");
   const layers = [{ ...visibility, maxZoom }, ...otherLayers];
-  await app.page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort());
+  await app.blockApiRequests();
   const records = { layers: { layers }, regions: { regions: createStoredRegions(layers) } };
   await app.open({ cacheCapMB: 200, records });
 }

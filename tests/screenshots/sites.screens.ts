@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { expect, test } from "@tests/e2e/support/fixtures";
-import { importPlotterFile, swipeElement } from "@tests/e2e/support/siteActions";
+import { importPlotterFile } from "@tests/e2e/support/siteActions";
+import { swipeElement } from "@tests/e2e/support/touchInput";
 import { createSite, DIVE_SITES } from "@tests/support/sites";
 
 const KEYBOARD_HEIGHT_FRACTION = 0.4;
@@ -15,7 +16,7 @@ const INLAND_SITE = createSite(7, { name: "Stoney Cove", lat: 52.5417, lon: -1.2
 const ALL_SITES = [...DIVE_SITES, LONG_NAME_SITE, INLAND_SITE];
 
 function openWithSites(app, { sites = ALL_SITES, ...options }) {
-  return app.open({ url: "/sites", isPremium: true, records: { sites: { sites } }, ...options });
+  return app.open({ url: "/sites", isPremium: true, sites, ...options });
 }
 
 async function waitForReadings(app) {

@@ -8,6 +8,8 @@ export const CENTER = { x: 150, y: 200 };
 export const OPEN_OCEAN = { lat: 28, lon: -40, zoom: 7 };
 export const VISIBILITY = { layerId: "vis", date: "2027-01-07", maxZoom: 4 };
 
+export const NO_MARKERS = { sites: [], selectedPosition: null, userPosition: null };
+
 export const WATER_COLOR = "#C9D6DF";
 export const COLOR_AT_30_M = "#226CD6";
 export const COLOR_AT_40_M = "#1E2A85";

@@ -1,20 +1,26 @@
 import { createFieldResponse } from "@tests/chart-page/support/grids";
-import { CENTER, expect, getSettledView, OPEN_OCEAN, test, waitForColor } from "./chartPageTest";
+import { createTouchDispatcher } from "@tests/e2e/support/touchInput";
+import {
+  CENTER,
+  expect,
+  getSettledView,
+  NO_MARKERS,
+  OPEN_OCEAN,
+  test,
+  waitForColor,
+} from "./chartPageTest";
 
 const HOLD_DURATION_MS = 1000;
 const SELECTION_COLOR = "#FF6B4A";
-const NO_MARKERS = { sites: [], selectedPosition: null, userPosition: null };
 
 /** Dispatches `[type, ...touchPoints]` events with the page's clock paused, holds, and lifts. */
 async function holdTouch(page, ...events) {
-  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = await createTouchDispatcher(page);
   await page.clock.install({ time: 0 });
   await page.clock.pauseAt(3_600_000);
-  for (const [type, ...touchPoints] of events) {
-    await session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  }
+  for (const event of events) await dispatchTouch(...event);
   await page.clock.fastForward(HOLD_DURATION_MS);
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await dispatchTouch("touchEnd");
   await page.clock.fastForward(HOLD_DURATION_MS);
   await page.clock.resume();
 }
@@ -105,20 +111,13 @@ test("a tap 20 px from a site across 180° reports the site", async ({ page, hos
 });
 
 test("dragging two fingers upward tilts the chart", async ({ page, host }) => {
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouches = (type, y) =>
-    session.send("Input.dispatchTouchEvent", {
-      type,
-      touchPoints: [
-        { x: 100, y },
-        { x: 200, y },
-      ],
-    });
+  const dispatchTouch = await createTouchDispatcher(page);
+  const dispatchTwoFingers = (type, y) => dispatchTouch(type, { x: 100, y }, { x: 200, y });
   await host.showScene({ camera: OPEN_OCEAN });
 
-  await dispatchTouches("touchStart", 350);
-  for (const y of [300, 250, 200, 150, 100]) await dispatchTouches("touchMove", y);
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await dispatchTwoFingers("touchStart", 350);
+  for (const y of [300, 250, 200, 150, 100]) await dispatchTwoFingers("touchMove", y);
+  await dispatchTouch("touchEnd");
 
   await expect.poll(() => getSettledView(host).camera.pitchDeg).toBe(50);
 });

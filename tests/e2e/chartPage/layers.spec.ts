@@ -9,6 +9,7 @@ import {
   getPixelColor,
   listDrawnFeatures,
   listRequestedTiles,
+  NO_MARKERS,
   OPEN_OCEAN,
   test,
   VISIBILITY,
@@ -177,7 +178,7 @@ test("draws a site name with markup as typed", async ({ page, host }) => {
 
   await host.sendMessages({
     type: "setMarkers",
-    markers: { sites, selectedPosition: null, userPosition: null },
+    markers: { ...NO_MARKERS, sites },
   });
 
   await expect

@@ -7,6 +7,10 @@ export async function fetchApiJson(path) {
   return (await fetch(process.env.E2E_API_URL + path)).json();
 }
 
+export async function fetchVisibilityLayer() {
+  return (await fetchApiJson("/layers")).find(({ id }) => id === "vis");
+}
+
 export const test = baseTest.extend({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 

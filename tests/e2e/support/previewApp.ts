@@ -1,8 +1,12 @@
 import { expect } from "@playwright/test";
+import { DEFAULT_SETTINGS } from "@/settings/settingsStore";
+import { createTouchDispatcher } from "./touchInput";
 
 const STORAGE_KEY_PREFIX = "photic-sample:";
 
 export const FLORIDA_KEYS = { lat: 24.7, lon: -80.6, zoom: 6 };
+
+export const SUBSCRIBE_LABEL = "Subscribe for $39.99 a year";
 
 const YEARLY_SUBSCRIPTION = { productId: "premium.yearly", expiresAt: "2099-01-09T12:00:00.000Z" };
 
@@ -19,10 +23,11 @@ export class PreviewApp {
   }
 
   /** `lastCenter: null` is a fresh install. `records` maps further record names to values. */
-  async open({ url = "/", isPremium = false, records = {}, ...settings } = {}) {
+  async open({ url = "/", isPremium = false, sites = [], records = {}, ...settings } = {}) {
     const allRecords = {
-      settings: { units: "metric", cacheCapMB: 1024, lastCenter: FLORIDA_KEYS, ...settings },
+      settings: { ...DEFAULT_SETTINGS, lastCenter: FLORIDA_KEYS, ...settings },
       fakeBilling: { outcome: "succeed", subscription: isPremium ? YEARLY_SUBSCRIPTION : null },
+      sites: { sites },
       ...records,
     };
     await this.page.addInitScript(seedLocalStorage, [
@@ -34,6 +39,11 @@ export class PreviewApp {
       ]),
     ]);
     await this.page.goto(process.env.E2E_PREVIEW_URL + url);
+  }
+
+  /** The preview's own files must still load, so only the requests to the API fail. */
+  blockApiRequests() {
+    return this.page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort());
   }
 
   getButton(name) {
@@ -60,6 +70,11 @@ export class PreviewApp {
     await expect(async () => expect(await this.evaluateInChart(isChartDrawn)).toBe(true)).toPass();
   }
 
+  moveChart({ lat, lon, zoom }) {
+    const camera = { center: [lon, lat], zoom };
+    return this.evaluateInChart((options) => void chartMap.jumpTo(options), camera);
+  }
+
   countChartFeatures(layerId) {
     return this.evaluateInChart(
       (id) => (chartMap.getLayer(id) ? chartMap.queryRenderedFeatures({ layers: [id] }).length : 0),
@@ -70,9 +85,9 @@ export class PreviewApp {
   /** Holds a finger on `position` until the Point Readout opens. */
   async longPressChart({ lat, lon }) {
     const { x, y } = await this.evaluateInChart((lngLat) => chartMap.project(lngLat), [lon, lat]);
-    const session = await this.page.context().newCDPSession(this.page);
-    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x, y }] });
+    const dispatchTouch = await createTouchDispatcher(this.page);
+    await dispatchTouch("touchStart", { x, y });
     await this.getButton("Close").waitFor();
-    await session.send("Input.dispatchTouchEvent", { type: "touchCancel", touchPoints: [] });
+    await dispatchTouch("touchCancel");
   }
 }

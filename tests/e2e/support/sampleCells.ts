@@ -4,7 +4,7 @@ import { listTilesInRange } from "@core/tileCoordinates";
 import { formatTilePath } from "@core/tileKey";
 import { getCellCenter, getValueTileRange, TILE_SIZE } from "@core/valueGrid";
 import { decodeValueTile } from "@core/valueTile";
-import { fetchApiJson } from "./fixtures";
+import { fetchVisibilityLayer } from "./fixtures";
 
 /** The largest offset that a predicate can read. */
 export const MAX_CELL_OFFSET = 6;
@@ -20,7 +20,7 @@ async function fetchValueTile(key) {
  * cloud differs from day to day, so a fixed position would not do.
  */
 export async function findCellPosition(box, predicate) {
-  const { latestDate, maxZoom } = (await fetchApiJson("/layers")).find(({ id }) => id === "vis");
+  const { latestDate, maxZoom } = await fetchVisibilityLayer();
   const innerIndexes = range(MAX_CELL_OFFSET, TILE_SIZE - MAX_CELL_OFFSET);
   const cellIndexes = innerIndexes.flatMap((row) =>
     innerIndexes.map((column) => row * TILE_SIZE + column),

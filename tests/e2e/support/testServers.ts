@@ -20,7 +20,7 @@ export const SMALL_DATA_SET = {
 };
 
 /** Publishes sample days up to yesterday. Today's `sst` run fails. */
-export async function startSampleApi({ maxZooms, trendDayCount }) {
+async function startSampleApi({ maxZooms, trendDayCount }) {
   const temporaryDatabase = await createTemporaryDatabase();
   const sources = createSampleSources(maxZooms);
   const { server, database } = await createDevServer(temporaryDatabase.url, sources);
@@ -43,7 +43,7 @@ export async function startSampleApi({ maxZooms, trendDayCount }) {
 }
 
 /** Bundles the dev entry for the browser and serves it. */
-export async function startPreview() {
+async function startPreview() {
   const outputDirectory = await mkdtemp(join(tmpdir(), "photic-preview-"));
   await execa(
     "expo",
