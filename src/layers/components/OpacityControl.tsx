@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
@@ -9,32 +8,37 @@ import { MAX_FLOATING_FONT_SCALE, SPACING } from "@/ui/theme";
 import type { LayerId } from "@core/layers";
 import { MAX_OPACITY_PERCENT } from "../layerSelection";
 
+const ACCESSIBILITY_STEP_PERCENT = 10;
+
 export function OpacityControl({ layerId, isDisabled }: { layerId: LayerId; isDisabled: boolean }) {
   const { t } = useTranslation();
   const { layerSelection } = useStores();
   const percent = useSnapshot(layerSelection.state).opacityPercents[layerId];
-  // The slider is uncontrolled: a new `value` during a drag would pull its thumb back.
-  const [initialPercent] = useState(percent);
+  const percentText = t("layers.percent", { percent });
   return (
     <View style={styles.row}>
       <Text aria-hidden variant="secondary" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
         {t("layers.opacity")}
       </Text>
       <Slider
-        accessibilityLabel={t("layers.opacityOf", { layerName: t(`common.layerNames.${layerId}`) })}
+        label={t("layers.opacityOf", { layerName: t(`common.layerNames.${layerId}`) })}
+        minimumValue={0}
         maximumValue={MAX_OPACITY_PERCENT}
         step={1}
-        value={initialPercent}
+        accessibilityStep={ACCESSIBILITY_STEP_PERCENT}
+        value={percent}
+        valueText={percentText}
         disabled={isDisabled}
         onValueChange={(value) => layerSelection.setOpacityPercent(layerId, value)}
       />
       <Text
+        aria-hidden
         variant="secondary"
         isTabular
         maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
         style={styles.percent}
       >
-        {t("layers.percent", { percent })}
+        {percentText}
       </Text>
     </View>
   );

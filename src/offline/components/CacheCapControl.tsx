@@ -61,11 +61,12 @@ export function CacheCapControl() {
       <View style={styles.track}>
         <Text variant="caption">{formatNumber(MIN_CACHE_CAP_MB, 0)}</Text>
         <Slider
-          accessibilityLabel={t("offline.storage.limit")}
-          aria-valuetext={displayedCap}
+          label={t("offline.storage.limit")}
+          valueText={displayedCap}
           minimumValue={MIN_CACHE_CAP_MB}
           maximumValue={MAX_CACHE_CAP_MB}
           step={CAP_STEP_MB}
+          accessibilityStep={CAP_STEP_MB}
           value={displayedCapMB}
           onSlidingStart={() => (isSlidingRef.current = true)}
           onValueChange={handleValueChange}

@@ -92,6 +92,17 @@ describe("Layer Picker", () => {
     });
   });
 
+  it("lowers the opacity with a screen reader's swipe", async () => {
+    const { chartPage } = await renderAndPress("Layers");
+
+    fireEvent(screen.getByLabelText("Visibility opacity"), "accessibilityAction", {
+      nativeEvent: { actionName: "decrement" },
+    });
+    await advanceTime();
+
+    expect(chartPage.getLastMessage("setOpacity").overlay).toBe(0.8);
+  });
+
   it("turns bathymetry shading off", async () => {
     const { chartPage } = await renderAndPress("Layers");
     const shadingSwitch = screen.getByLabelText("Bathymetry shading");

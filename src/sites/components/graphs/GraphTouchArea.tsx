@@ -1,15 +1,13 @@
 import { Stack } from "expo-router";
 import type { PropsWithChildren } from "react";
-import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { Scale } from "@/sites/graphGeometry";
+import { AdjustableView } from "@/ui/AdjustableView";
 import { playHapticTick } from "@/ui/haptics";
 import { clampToRange } from "@core/numbers";
 
 /** A drag belongs to the graph or to the page, whichever axis it first moves this far along. */
 const DRAG_THRESHOLD = 8;
-
-const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /** From iOS 26, a rightward drag anywhere on a screen would otherwise go back. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
@@ -47,19 +45,13 @@ export function GraphTouchArea(props: GraphTouchAreaProps) {
     <>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-        <View
-          accessible
-          // role="slider" does not give the adjustable trait on iOS.
-          accessibilityRole="adjustable"
-          aria-label={label}
-          aria-valuetext={valueText}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            selectIndex((selectedIndex ?? lastIndex) + (actionName === "increment" ? 1 : -1))
-          }
+        <AdjustableView
+          label={label}
+          valueText={valueText}
+          onAdjust={(direction) => selectIndex((selectedIndex ?? lastIndex) + direction)}
         >
           {children}
-        </View>
+        </AdjustableView>
       </GestureDetector>
     </>
   );
