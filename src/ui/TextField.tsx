@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { InlineNotice } from "./InlineNotice";
 import { Text } from "./Text";
 import { MAX_FONT_SCALE, RADII, SPACING, TEXT_STYLES, useTheme } from "./theme";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -24,6 +25,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.divider;
   const borderColor = errorMessage === undefined ? focusColor : colors.danger;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <Text variant="label" color="textSecondary">

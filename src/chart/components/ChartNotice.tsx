@@ -8,6 +8,7 @@ import type { IconName } from "@/ui/iconSymbols";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
+import { useAnnouncement } from "@/ui/useAnnouncement";
 import { MAX_PANEL_WIDTH } from "../chartLayout";
 
 const NOTICE_ICONS = {
@@ -28,12 +29,14 @@ interface ChartNoticeProps {
 export function ChartNotice({ name, onDismiss }: ChartNoticeProps) {
   const { t } = useTranslation();
   const { location } = useStores().services;
+  const title = t(`chart.notices.${name}.title`);
+  useAnnouncement(title);
   return (
-    <GlassPanel aria-live="polite" style={styles.panel}>
+    <GlassPanel style={styles.panel}>
       <Icon name={NOTICE_ICONS[name]} color="accent" />
       <View style={styles.texts}>
         <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
-          {t(`chart.notices.${name}.title`)}
+          {title}
         </Text>
         <Text variant="secondary" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
           {t(`chart.notices.${name}.message`)}

@@ -6,12 +6,18 @@ import { GlassPanel } from "@/ui/GlassPanel";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { MAX_CONTROL_FONT_SCALE, SPACING } from "@/ui/theme";
+import { useAnnouncement } from "@/ui/useAnnouncement";
 import type { DataDate } from "@core/dataDates";
 
 /** Renders nothing while the app is online. `date` is the day that the chart draws. */
 export function OfflineBadge({ date }: { date: DataDate | null }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const status =
+    date === null
+      ? t("offline.badge.empty")
+      : t("offline.badge.cached", { date: formatShortDate(date) });
+  useAnnouncement(isOffline ? status : undefined);
   if (!isOffline) return null;
 
   return (
@@ -19,15 +25,12 @@ export function OfflineBadge({ date }: { date: DataDate | null }) {
       <Icon name="offline" size={18} color="warning" />
       <Text
         role="status"
-        aria-live="polite"
         variant="secondary"
         color="textPrimary"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.text}
       >
-        {date === null
-          ? t("offline.badge.empty")
-          : t("offline.badge.cached", { date: formatShortDate(date) })}
+        {status}
       </Text>
     </GlassPanel>
   );

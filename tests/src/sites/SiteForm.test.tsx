@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { advanceTime } from "@tests/src/support/renderApp";
 import { createSite, createSites } from "@tests/support/sites";
 import { getButton, readSavedSites, renderSites } from "./renderSites";
@@ -92,6 +92,16 @@ describe("an edited site", () => {
 
     expect(screen.getByRole("alert")).toHaveTextContent(message);
     expect(getButton("Save")).toBeDisabled();
+  });
+
+  it("announces an error to a screen reader", async () => {
+    await renderEditor();
+
+    await fillField("Latitude", "24 61 N");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Minutes must be under 60",
+    );
   });
 
   it("has a coordinate keyboard with a minus and letters", async () => {
