@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -17,14 +18,16 @@ export function ChartPage() {
   const { services, chartPage, chartBridge } = useStores();
   const { attachHost, handleFailure } = chartPage;
   const { status, hostKey, isForeground } = useSnapshot(chartPage.state);
+  const isVisible = useIsFocused() && isForeground;
   usePageState();
 
   useEffect(() => {
-    if (status !== "loading" || !isForeground) return;
+    // iOS does not start a WebView until it is on screen.
+    if (status !== "loading" || !isVisible) return;
     const reason = `pageReady did not arrive within ${LOAD_TIMEOUT_MS} ms`;
     const timer = setTimeout(() => handleFailure(reason), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status, hostKey, isForeground, handleFailure]);
+  }, [status, hostKey, isVisible, handleFailure]);
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -172,6 +172,17 @@ describe("recovery", () => {
 
     expect(screen.getByText("The chart didn’t load")).toBeOnTheScreen();
   });
+
+  it("does not time the page out while another screen covers it", async () => {
+    await renderApp({
+      url: "/sites",
+      services: { ...createTestServices(), ChartHost: () => null },
+    });
+
+    for (let loadIndex = 0; loadIndex < 3; loadIndex += 1) await advanceTime(30_000);
+
+    expect(screen.queryByText("The chart didn’t load", { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 describe("notices", () => {
