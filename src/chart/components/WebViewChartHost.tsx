@@ -47,6 +47,8 @@ export function WebViewChartHost({ ref, onMessage, onFailure }: ChartHostProps) 
       textInteractionEnabled={false}
       // An inset would move the centre of the page away from the crosshair.
       automaticallyAdjustContentInsets={false}
+      // iOS would restore the status bar style of the page's load time whenever a window closes.
+      autoManageStatusBarEnabled={false}
       style={styles.webView}
     />
   );
