@@ -42,6 +42,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
               <Text
                 variant="label"
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               >
                 {option.label}

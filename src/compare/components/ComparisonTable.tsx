@@ -14,7 +14,8 @@ const MARKER_BOX_SIZE = 20;
 const CELL_WIDTH = 52;
 const MIN_NAME_WIDTH = 136;
 
-const MAX_CELL_FONT_SCALE = 1.8;
+/** Three cells must fit a 320 pt screen. */
+const MAX_CELL_FONT_SCALE = 1.6;
 
 interface TableRow extends Pick<ComparedSite, "site" | "marker"> {
   subtitle?: string;

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
@@ -7,6 +7,9 @@ import { Touchable } from "@/ui/Touchable";
 import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
 import type { BoundingBox } from "@core/geography";
 import { AreaThumbnail } from "./AreaThumbnail";
+
+/** At a font scale of 1. The action wraps below a summary that has less room. */
+const MIN_SUMMARY_WIDTH = 128;
 
 interface AreaRowProps extends PropsWithChildren {
   name: string;
@@ -23,9 +26,14 @@ interface AreaRowProps extends PropsWithChildren {
 export function AreaRow(props: AreaRowProps) {
   const { name, status, hasError, bounds, thumbnailRevision, action, onPress, children } = props;
   const thumbnailSize = useIsNarrowLayout() ? 40 : 56;
+  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`${name}, ${status}`} onPress={onPress} style={styles.summary}>
+      <Touchable
+        aria-label={`${name}, ${status}`}
+        onPress={onPress}
+        style={[styles.summary, { flexBasis }]}
+      >
         <AreaThumbnail bounds={bounds} size={thumbnailSize} revision={thumbnailRevision} />
         <View style={styles.texts}>
           <Text variant="headline" numberOfLines={2}>
@@ -44,9 +52,16 @@ export function AreaRow(props: AreaRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.sm,
+  },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
