@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With flexShrink instead, Yoga would ignore the flexBasis and never wrap the row.
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
