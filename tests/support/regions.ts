@@ -11,7 +11,8 @@ export function createRegion(name, view, layers) {
     pendingLayers: null,
     bytes: 0,
     state: "queued",
-    isNew: true,
+    // A new region would take the latest dates in place of those of `layers`.
+    isNew: false,
     isStorageFull: false,
   };
 }

@@ -50,7 +50,12 @@ export const offline = {
     },
     deleteTitle: "Delete {{name}}?",
     deleteMessage: "You will need a signal to see this area again.",
-    exceedsCapMessage: "Raise the storage limit or delete another download, then try again.",
+    refusalMessages: {
+      noData: "Check your signal and try again shortly.",
+      tooLarge:
+        "With your premium layers it would be over {{limit}}. Zoom in and download a smaller area.",
+      exceedsCap: "Raise the storage limit or delete another download, then try again.",
+    },
   },
   viewed: {
     title: "Saved as you viewed them",

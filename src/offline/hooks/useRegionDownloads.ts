@@ -1,25 +1,30 @@
 import { useTranslation } from "react-i18next";
+import { describeByteSize } from "@/i18n/quantities";
 import { useStores } from "@/services/storesContext";
+import { MAX_REGION_BYTES, type DownloadRefusal } from "../regions/regionStore";
 
-/** Queues updates and retries, and tells the user when one does not fit within the cap. */
+/** Queues updates and retries, and tells the user when one is refused. */
 export function useRegionDownloads() {
   const { t } = useTranslation();
   const { regions, services } = useStores();
 
-  function showCapNotice(): void {
+  function showRefusal(refusal: DownloadRefusal): void {
     services.dialogs.showNotice({
-      title: t("offline.download.refusal.exceedsCap.title"),
-      message: t("offline.regions.exceedsCapMessage"),
+      title: t(`offline.download.refusal.${refusal}.title`),
+      message: t(`offline.regions.refusalMessages.${refusal}`, {
+        limit: describeByteSize(MAX_REGION_BYTES),
+      }),
     });
   }
 
   function updateRegions(regionIds: string[]): void {
-    const queueResults = regionIds.map(regions.updateRegion);
-    if (queueResults.includes(false)) showCapNotice();
+    const refusal = regionIds.map(regions.updateRegion).find(Boolean);
+    if (refusal) showRefusal(refusal);
   }
 
   function retryRegion(regionId: string): void {
-    if (!regions.retryRegion(regionId)) showCapNotice();
+    const refusal = regions.retryRegion(regionId);
+    if (refusal) showRefusal(refusal);
   }
 
   return { updateRegions, retryRegion };

@@ -1,6 +1,7 @@
 import { proxy, subscribe } from "valtio";
 import type { BaseStores } from "@/services/baseStores";
 import type { TileCache } from "../cache/tileCache";
+import type { TileSet } from "../tileRanges";
 import type { TileFetcher } from "../tiles/tileFetcher";
 import type { TileLoader } from "../tiles/tileLoader";
 import type { OfflineRegion, RegionList } from "./offlineRegion";
@@ -8,7 +9,10 @@ import { deleteUnpinnedTiles, getStoredState, measureRegion, pinRegions } from "
 import { listRegionKeys } from "./regionTiles";
 import { downloadMissingTiles, type RegionProgress } from "./tileDownload";
 
-export interface DownloadQueueDependencies extends Pick<BaseStores, "connectivity" | "signal"> {
+export interface DownloadQueueDependencies extends Pick<
+  BaseStores,
+  "catalog" | "connectivity" | "signal"
+> {
   state: RegionList;
   tileCache: TileCache;
   tileFetcher: TileFetcher;
@@ -17,12 +21,23 @@ export interface DownloadQueueDependencies extends Pick<BaseStores, "connectivit
 
 /** Downloads the regions whose state is `queued`, one at a time, while the app is online. */
 export function createDownloadQueue(dependencies: DownloadQueueDependencies) {
-  const { state, connectivity, tileCache, tileFetcher, tileLoader } = dependencies;
+  const { state, catalog, connectivity, tileCache, tileFetcher, tileLoader } = dependencies;
   /** The progress of the region whose state is `downloading`. */
   const progress = proxy<RegionProgress>({ fraction: 0, savedBytes: 0, expectedBytes: 0 });
   let activeDownload: { region: OfflineRegion; controller: AbortController } | null = null;
   /** The region whose download lost the connection. It is queued again when that returns. */
   let interruptedRegion: OfflineRegion | null = null;
+
+  /** A region that was queued offline has the dates of an older layer list. */
+  function applyLatestDates(region: OfflineRegion): void {
+    const redateLayer = (layer: TileSet) => ({
+      ...layer,
+      date: catalog.findLayer(layer.layerId)?.latestDate ?? layer.date,
+    });
+    if (region.isNew) region.layers = region.layers.map(redateLayer);
+    region.pendingLayers &&= region.pendingLayers.map(redateLayer);
+    pinRegions(tileCache, state.regions);
+  }
 
   function commitUpdate(region: OfflineRegion): void {
     const { layers, pendingLayers } = region;
@@ -40,6 +55,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies) {
 
   async function downloadRegion(region: OfflineRegion, signal: AbortSignal): Promise<void> {
     region.state = "downloading";
+    applyLatestDates(region);
     const { isStorageFull } = await downloadMissingTiles({
       tileCache,
       tileFetcher,

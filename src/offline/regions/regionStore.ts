@@ -27,7 +27,7 @@ export interface RegionPlan {
   refusal: DownloadRefusal | null;
 }
 
-type RegionStoreDependencies = DownloadQueueDependencies & Pick<BaseStores, "catalog" | "premium">;
+type RegionStoreDependencies = DownloadQueueDependencies & Pick<BaseStores, "premium">;
 
 export function createRegionStore(dependencies: RegionStoreDependencies) {
   const { state, catalog, premium, tileCache } = dependencies;
@@ -76,17 +76,18 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     return region.id;
   }
 
-  /** Queues the latest day of each entitled layer. Returns false when that would exceed the cap. */
-  function updateRegion(regionId: string): boolean {
+  /** Queues the latest day of each entitled layer, or returns why it cannot. */
+  function updateRegion(regionId: string): DownloadRefusal | null {
     const region = findRegion(regionId);
-    if (!region || isRegionBusy(region)) return true;
+    if (!region || isRegionBusy(region)) return null;
     const latestLayers = listLatestLayers();
-    if (!fitsWithinCap(region, latestLayers)) return false;
+    const refusal = findRefusal(region, latestLayers);
+    if (refusal) return refusal;
 
     region.pendingLayers = latestLayers;
     pinRegions(tileCache, state.regions);
     enqueueRegion(region);
-    return true;
+    return null;
   }
 
   function isExpired({ layerId, date }: TileSet): boolean {
@@ -94,15 +95,15 @@ export function createRegionStore(dependencies: RegionStoreDependencies) {
     return date !== null && oldestDate !== undefined && date < oldestDate;
   }
 
-  /** Queues the missing tiles. Returns false when they would exceed the cap. */
-  function retryRegion(regionId: string): boolean {
+  /** Queues the missing tiles, or returns why it cannot. */
+  function retryRegion(regionId: string): DownloadRefusal | null {
     const region = findRegion(regionId);
-    if (!region || isRegionBusy(region)) return true;
+    if (!region || isRegionBusy(region)) return null;
     if (region.pendingLayers || region.layers.some(isExpired)) return updateRegion(regionId);
-    if (!fitsWithinCap(region, region.layers)) return false;
+    if (!fitsWithinCap(region, region.layers)) return "exceedsCap";
 
     enqueueRegion(region);
-    return true;
+    return null;
   }
 
   function removeRegion(region: OfflineRegion): void {

@@ -23,7 +23,8 @@ it("explains offline use while nothing is saved", async () => {
 describe("a running download", () => {
   function renderStalledDownload() {
     const { services } = createServicesWithResponse("/bathy/", new Promise(() => undefined));
-    return renderOffline({ services, regions: OUTDATED_REGIONS });
+    const regions = OUTDATED_REGIONS.map((region) => ({ ...region, isNew: true }));
+    return renderOffline({ services, regions });
   }
 
   it("shows its progress and the queue behind it", async () => {

@@ -102,6 +102,16 @@ describe("a download", () => {
     expect(await app.download(KEYS_VIEW)).toMatchObject({ state: "failed", isStorageFull: true });
   });
 
+  it("takes the day that was published while it waited for a connection", async () => {
+    await app.setConnected(false);
+    const region = app.queueDownload(KEYS_VIEW);
+
+    await app.publishDate(NEXT_DATE);
+    await app.setConnected(true);
+
+    expect([region.state, getRegionDate(region.layers)]).toEqual(["complete", "2027-01-09"]);
+  });
+
   it("continues when a lost connection returns", async () => {
     await startStalledDownload();
     await app.setConnected(false);
@@ -136,6 +146,28 @@ describe("an update", () => {
     await updateToNextDate(await app.download(KEYS_VIEW));
 
     expect([countFiles("vis/2027-01-08"), countFiles("vis/2027-01-09")]).toEqual([0, 5]);
+  });
+
+  it("takes the day that was published while it waited for a connection", async () => {
+    const region = await app.download(KEYS_VIEW);
+    await app.publishDate(NEXT_DATE);
+    await app.setConnected(false);
+    app.regions.updateRegion(region.id);
+
+    await app.publishDate("2027-01-12");
+    await app.setConnected(true);
+
+    expect(getRegionDate(region.layers)).toBe("2027-01-12");
+  });
+
+  it("is refused when newly entitled layers take the region over 200 MB", async () => {
+    // The download of this region, which is 123 MB for a free user, then ends at its first tile.
+    app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
+    const region = await app.download({ bounds: [-180, -85, 180, 85], zoom: 1 });
+
+    app.premium.state.isPremium = true;
+
+    expect(app.regions.updateRegion(region.id)).toBe("tooLarge");
   });
 
   it("does not request the bathymetry again", async () => {
