@@ -1,11 +1,7 @@
 import { createApiClient } from "@/api/apiClient";
-import {
-  createKey,
-  createVisibilityTile,
-  overrideResponse,
-  runPendingWork,
-} from "@tests/src/offline/offlineApp";
-import { createFakeServer } from "@tests/src/support/fakeServer";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { createFakeServer, overrideResponse } from "@tests/src/support/fakeServer";
+import { createKey, createVisibilityTile } from "@tests/src/support/tileFixtures";
 
 const VALUE_TILE_TYPE = "application/vnd.photic.value-tile";
 

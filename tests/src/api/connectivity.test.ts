@@ -1,5 +1,6 @@
-import { overrideResponse, runPendingWork, startOfflineApp } from "@tests/src/offline/offlineApp";
-import { createLayers } from "@tests/src/support/fakeServer";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { createLayers, overrideResponse } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 
 let app;
 beforeEach(async () => {

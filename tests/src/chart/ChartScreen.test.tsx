@@ -10,10 +10,9 @@ import {
 } from "@tests/src/support/chartActions";
 import { createLayers } from "@tests/src/support/fakeServer";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
+import { disconnectNetwork, getButton } from "@tests/src/support/screenActions";
 import { createTestServices } from "@tests/src/support/testServices";
 import { createSite, MARKUP_NAME } from "@tests/support/sites";
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 async function failPage(chartPage, failureCount) {
   for (let index = 0; index < failureCount; index += 1) {
@@ -79,10 +78,9 @@ describe("controls", () => {
 
 describe("site markers", () => {
   const site = createSite(1, { name: MARKUP_NAME });
-  const records = { sites: { sites: [site] } };
 
   it("sends a site's name as typed", async () => {
-    const { chartPage } = await renderApp({ records });
+    const { chartPage } = await renderApp({ sites: [site] });
 
     expect(chartPage.getLastMessage("setMarkers").markers.sites[0].name).toBe(
       `</script><b>"Diver's" & co`,
@@ -90,7 +88,7 @@ describe("site markers", () => {
   });
 
   it("opens the detail of a pressed site", async () => {
-    const { chartPage, getPathname } = await renderApp({ records });
+    const { chartPage, getPathname } = await renderApp({ sites: [site] });
 
     await sendPageMessage(chartPage, { type: "sitePress", siteId: site.id });
 
@@ -133,18 +131,21 @@ describe("recovery", () => {
   it.each([
     ["reloads itself", { type: "pageReady" }],
     ["fails", { type: "pageFailed", reason: "a worker did not answer" }],
-  ])("restores layers, date, opacity and markers after the page %s", async (_, message) => {
-    const { user, chartPage } = await renderApp({ records: { sites: { sites: [createSite(1)] } } });
-    await user.press(getButton("Date: Fri 8 Jan"));
-    await user.press(getButton("Wed 6 Jan"));
-    await longPressChart(chartPage);
-    const expectedMessages = STATE_MESSAGE_TYPES.map(chartPage.getLastMessage);
-    chartPage.receivedMessages = [];
+  ])(
+    "restores layers, date, opacity and markers after the page %s",
+    async (_description, message) => {
+      const { user, chartPage } = await renderApp({ sites: [createSite(1)] });
+      await user.press(getButton("Date: Fri 8 Jan"));
+      await user.press(getButton("Wed 6 Jan"));
+      await longPressChart(chartPage);
+      const expectedMessages = STATE_MESSAGE_TYPES.map(chartPage.getLastMessage);
+      chartPage.receivedMessages = [];
 
-    await sendPageMessage(chartPage, message);
+      await sendPageMessage(chartPage, message);
 
-    expect(STATE_MESSAGE_TYPES.map(chartPage.getLastMessage)).toEqual(expectedMessages);
-  });
+      expect(STATE_MESSAGE_TYPES.map(chartPage.getLastMessage)).toEqual(expectedMessages);
+    },
+  );
 
   it("shows the failure after two automatic reloads", async () => {
     const { chartPage } = await renderApp();
@@ -227,7 +228,7 @@ describe("notices", () => {
     const { chartPage, network } = await renderApp();
     await moveChart(chartPage);
 
-    await act(async () => network.setConnected(false));
+    await disconnectNetwork(network);
 
     expect(screen.getByText("Offline – showing cached data from 8 Jan")).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { setAppState } from "@tests/src/support/appState";
 import { LATEST_DATE } from "@tests/src/support/fakeServer";
+import { CAMERA, startChart } from "@tests/src/support/startChart";
 import { createTestServices } from "@tests/src/support/testServices";
-import { CAMERA, startChart } from "./startChart";
 
 const VISIBILITY_TILE = { layerId: "vis", date: LATEST_DATE, z: 4, x: 5, y: 9 };
 const PAGE_FAILED = { type: "pageFailed", reason: "the WebGL context was lost" };
@@ -14,7 +14,7 @@ describe("tile requests", () => {
     ["a basemap tile", { layerId: "basemap", z: 7, x: 68, y: 55 }, "loaded"],
     ["a basemap tile of open ocean", { layerId: "basemap", z: 7, x: 21, y: 71 }, "empty"],
     ["a basemap tile outside the grid", { layerId: "basemap", z: 1, x: 9, y: 9 }, "unavailable"],
-  ])("answers a request for %s", async (_, tile, status) => {
+  ])("answers a request for %s", async (_description, tile, status) => {
     const { sendMessages, listMessages } = await startChart();
 
     await sendMessages(createRequest(tile));
@@ -25,7 +25,7 @@ describe("tile requests", () => {
   it.each([
     ["was cancelled", { type: "cancelTileRequest", requestId: 7 }],
     ["came from the previous page", { type: "pageReady" }],
-  ])("does not answer a request that %s", async (_, nextMessage) => {
+  ])("does not answer a request that %s", async (_description, nextMessage) => {
     const { sendMessages, listMessages } = await startChart();
 
     await sendMessages(createRequest(VISIBILITY_TILE), nextMessage);

@@ -1,15 +1,15 @@
 import { setAppState } from "@tests/src/support/appState";
+import { CAMERA, startChart } from "@tests/src/support/startChart";
 import { createTestServices } from "@tests/src/support/testServices";
-import { CAMERA, startChart } from "./startChart";
 
 const FIX = { lat: -8.5, lon: 119.5 };
 const WORLD_CAMERA = { lat: 15, lon: -60, zoom: 1, bearingDeg: 0, pitchDeg: 0 };
 
-async function startFirstLaunch(answer) {
+async function startFirstLaunch(permission) {
   const services = createTestServices();
   const { location } = services;
   location.getPermission.mockResolvedValue("undetermined");
-  location.requestPermission.mockResolvedValue(answer);
+  location.requestPermission.mockResolvedValue(permission);
   const reportFix = () => location.watchPosition.mock.lastCall[0](FIX);
   return { ...(await startChart(services)), location, reportFix };
 }
@@ -24,8 +24,8 @@ it("centres the chart on the first fix of the first launch", async () => {
 
 it.each(["granted", "denied"])(
   "shows the world view while permission is %s and no fix has arrived",
-  async (answer) => {
-    const { getPageCamera } = await startFirstLaunch(answer);
+  async (permission) => {
+    const { getPageCamera } = await startFirstLaunch(permission);
 
     expect(getPageCamera()).toEqual(WORLD_CAMERA);
   },

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { getButton, performAccessibilityAction, renderSites } from "@tests/src/sites/renderSites";
+import { renderSites } from "@tests/src/support/renderSites";
+import { getButton, performAccessibilityAction } from "@tests/src/support/screenActions";
 import { createSite, createSites } from "@tests/support/sites";
 
 const RAJA_AMPAT = createSite(0, {

@@ -6,11 +6,11 @@ import { DEFAULT_SELECTION } from "@/layers/layerSelection";
 import { getPageLayers, sendPageMessage } from "@tests/src/support/chartActions";
 import { createLayers } from "@tests/src/support/fakeServer";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
+import { getButton } from "@tests/src/support/screenActions";
 import { createTestServices } from "@tests/src/support/testServices";
 
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => undefined) }));
 
-const getButton = (name) => screen.getByRole("button", { name });
 const getLayerRow = (name) => screen.getByRole("radio", { name });
 
 async function renderAndPress(buttonName, options = {}) {

@@ -1,6 +1,6 @@
-import { startChart } from "@tests/src/chart/startChart";
 import { setAppState } from "@tests/src/support/appState";
 import { createLayers } from "@tests/src/support/fakeServer";
+import { startChart } from "@tests/src/support/startChart";
 import { createTestServices, PREMIUM_ENTITLEMENT } from "@tests/src/support/testServices";
 
 const flushUpdates = () => jest.advanceTimersByTimeAsync(1000);

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "@tests/src/support/renderApp";
+import { getButton } from "@tests/src/support/screenActions";
 
 it("explains an unknown link", async () => {
   await renderApp({ url: "/unknown" });
@@ -10,7 +11,7 @@ it("explains an unknown link", async () => {
 it("leads from an unknown link to the chart", async () => {
   const { user, getPathname } = await renderApp({ url: "/unknown" });
 
-  await user.press(screen.getByRole("button", { name: "Open the chart" }));
+  await user.press(getButton("Open the chart"));
 
   expect(getPathname()).toBe("/");
 });

@@ -1,8 +1,10 @@
 // jest-expo backs expo-file-system with that package's own in-memory file system.
 import { Directory, File, Paths } from "expo-file-system";
 import { createDeviceFileStore } from "@/offline/deviceFileStore";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 import { createTestServices } from "@tests/src/support/testServices";
-import { createKey, runPendingWork, startOfflineApp } from "./offlineApp";
+import { createKey } from "@tests/src/support/tileFixtures";
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const store = createDeviceFileStore("tiles");

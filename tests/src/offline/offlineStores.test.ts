@@ -1,15 +1,21 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { sumBy } from "es-toolkit";
+import { delay, sumBy } from "es-toolkit";
 import * as fc from "fast-check";
+import { BYTES_PER_MB } from "@/i18n/units";
 import { listPinnedLayers } from "@/offline/regions/regionStorage";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
 import { addDays } from "@core/dataDates";
 import { normalizeBoundingBox } from "@core/geography";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 import { createTestServices } from "@tests/src/support/testServices";
-import { createPaddedTile, MB, runPendingWork, startOfflineApp } from "./offlineApp";
+import { createPaddedTile } from "@tests/src/support/tileFixtures";
 
 // A few dozen tiles of these sizes fill the cache. Null is a 204.
-const TILE_BODIES = [null, ...[1, 3, 8, 15].map((sizeMB) => createPaddedTile(sizeMB * MB))];
+const TILE_BODIES = [
+  null,
+  ...[1, 3, 8, 15].map((sizeMB) => createPaddedTile(sizeMB * BYTES_PER_MB)),
+];
 
 /** Views around 180°, close enough to share tiles. */
 const viewArbitrary = fc
@@ -47,14 +53,14 @@ const stepArbitrary = fc.record({
 function createSlowServices() {
   const services = createTestServices();
   services.server.getTileBytes = async (path) => {
-    await new Promise((resolve) => setTimeout(resolve, 10));
+    await delay(10);
     return TILE_BODIES[sumBy([...path], (letter) => letter.charCodeAt(0)) % TILE_BODIES.length];
   };
   return services;
 }
 
 function expectTotalWithinCap(app) {
-  expect(app.getDiskBytes()).toBeLessThanOrEqual(app.settings.state.cacheCapMB * MB);
+  expect(app.getDiskBytes()).toBeLessThanOrEqual(app.settings.state.cacheCapMB * BYTES_PER_MB);
 }
 
 function expectIndexToMatchDisk({ regions, tileCache, files, getDiskBytes }) {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { PurchaseCancelledError } from "@/premium/billing";
 import { unavailableBilling } from "@/services/phone/unavailableBilling";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
+import { getButton } from "@tests/src/support/screenActions";
 import {
   createTestServices,
   FREE_ENTITLEMENT,
@@ -9,9 +10,8 @@ import {
 } from "@tests/src/support/testServices";
 import { createSites } from "@tests/support/sites";
 
-const getButton = (name) => screen.getByRole("button", { name });
 const rejectRequest = () => Promise.reject(new Error("unreachable"));
-const waitForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 
 function renderWithBilling(billingMethods, options = {}) {
   const services = createTestServices();
@@ -20,10 +20,7 @@ function renderWithBilling(billingMethods, options = {}) {
 }
 
 async function openPaywallForCompare(billingMethods = {}) {
-  const app = await renderWithBilling(billingMethods, {
-    url: "/sites",
-    records: { sites: { sites: createSites(1) } },
-  });
+  const app = await renderWithBilling(billingMethods, { url: "/sites", sites: createSites(1) });
   await app.user.press(getButton(/^Compare/));
   return app;
 }
@@ -71,7 +68,7 @@ describe("purchasing", () => {
   });
 
   it("ignores a second press during a purchase", async () => {
-    const { user, billing } = await renderWithBilling({ purchase: jest.fn(waitForever) });
+    const { user, billing } = await renderWithBilling({ purchase: jest.fn(createPendingPromise) });
 
     await user.press(getButton(/^Subscribe/));
     await user.press(getButton("Waiting for the store…"));
@@ -83,7 +80,7 @@ describe("purchasing", () => {
     ["cancelled", () => Promise.reject(new PurchaseCancelledError()), /^Purchase cancelled/],
     ["failed", rejectRequest, /^The purchase didn’t go through/],
     ["deferred", async () => FREE_ENTITLEMENT, /as soon as the store approves/],
-  ])("explains a %s purchase", async (_case, purchase, expectedText) => {
+  ])("explains a %s purchase", async (_description, purchase, expectedText) => {
     const { user } = await renderWithBilling({ purchase });
 
     await user.press(getButton(/^Subscribe/));
@@ -100,13 +97,13 @@ describe("without plans", () => {
   });
 
   it("disables the purchase while the plans load", async () => {
-    await renderWithBilling({ getPlans: waitForever });
+    await renderWithBilling({ getPlans: createPendingPromise });
 
     expect(getButton("Loading plans…")).toBeDisabled();
   });
 
   it("stops waiting for the plans after 15 s", async () => {
-    await renderWithBilling({ getPlans: waitForever });
+    await renderWithBilling({ getPlans: createPendingPromise });
 
     await advanceTime(15_000);
 

@@ -45,7 +45,7 @@ describe("getRemainingPremiumMs", () => {
     [0, "after a refund", { premium: false, expiresAt: "2028-01-09T12:00:00Z" }],
     [0, "without an entitlement", null],
     [Infinity, "without an expiry", { premium: true, expiresAt: null }],
-  ])("returns %d %s", (expectedMs, _case, entitlement) => {
+  ])("returns %d %s", (expectedMs, _description, entitlement) => {
     expect(getRemainingPremiumMs(entitlement, NOW_MS)).toBe(expectedMs);
   });
 });

@@ -1,30 +1,25 @@
 import { createPremiumStore } from "@/premium/premiumStore";
 import { createRecordStorage } from "@/storage/recordStorage";
+import { createAppSignal, stopApp } from "@tests/src/support/appLifetime";
 import { setAppState } from "@tests/src/support/appState";
 import { STORAGE_KEY_PREFIX, writeRecords } from "@tests/src/support/storedRecords";
 import {
   createTestServices,
   FREE_ENTITLEMENT,
   PREMIUM_ENTITLEMENT,
-  TEST_TIME,
 } from "@tests/src/support/testServices";
 
 const HOUR_MS = 3_600_000;
 
 let billing;
-let controller;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(TEST_TIME) });
   billing = createTestServices().billing;
-  controller = new AbortController();
 });
-
-afterEach(() => controller.abort());
 
 async function startStore() {
   const storage = createRecordStorage(STORAGE_KEY_PREFIX, jest.fn());
-  const store = await createPremiumStore({ storage, billing, signal: controller.signal });
+  const store = await createPremiumStore({ storage, billing, signal: createAppSignal() });
   await jest.advanceTimersByTimeAsync(0);
   return store;
 }
@@ -104,7 +99,7 @@ it("does not overflow the timer for an expiry more than 2^31 ms away", async () 
 it("stops refreshing when the signal aborts", async () => {
   await startOfflineSubscriber();
 
-  controller.abort();
+  stopApp();
   await jest.advanceTimersByTimeAsync(HOUR_MS);
 
   expect(billing.getEntitlement).toHaveBeenCalledTimes(1);

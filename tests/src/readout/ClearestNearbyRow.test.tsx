@@ -1,12 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { formatTilePath } from "@core/tileKey";
 import { locateCell } from "@core/valueGrid";
 import { longPressChart, moveChart } from "@tests/src/support/chartActions";
 import { LATEST_DATE } from "@tests/src/support/fakeServer";
 import { renderApp } from "@tests/src/support/renderApp";
+import { disconnectNetwork, getButton } from "@tests/src/support/screenActions";
 import { compressTile, createUniformTile, setCell } from "@tests/support/valueTiles";
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 const CLEAR_WATER = { lat: -20.0625, lon: -119.9375 };
 
@@ -26,7 +25,7 @@ async function renderWithClearCell(position) {
 it("names the clearest cell from cached tiles while offline", async () => {
   const { chartPage, network } = await renderWithClearCell(CLEAR_WATER);
   await moveChart(chartPage);
-  await act(async () => network.setConnected(false));
+  await disconnectNetwork(network);
 
   await longPressChart(chartPage);
 
@@ -45,10 +44,13 @@ it("moves the readout to the clearest cell", async () => {
 it.each([
   ["False Bay, on the same side", { lat: -34.23, lon: 18.6 }, 1],
   ["the Atlantic, across the Cape Peninsula", { lat: -34.23, lon: 18.35 }, 0],
-])("from %s at %j, offers clear water in False Bay %i times", async (_, origin, expectedCount) => {
-  const { chartPage } = await renderWithClearCell({ lat: -34.23, lon: 18.52 });
+])(
+  "from %s at %j, offers clear water in False Bay %i times",
+  async (_description, origin, expectedCount) => {
+    const { chartPage } = await renderWithClearCell({ lat: -34.23, lon: 18.52 });
 
-  await longPressChart(chartPage, origin);
+    await longPressChart(chartPage, origin);
 
-  expect(screen.queryAllByText("Clearest nearby: 30.0 m")).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByText("Clearest nearby: 30.0 m")).toHaveLength(expectedCount);
+  },
+);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   getPageCamera,
   longPressChart,
@@ -6,11 +6,10 @@ import {
   OPEN_OCEAN,
   sendPageMessage,
 } from "@tests/src/support/chartActions";
-import { createCell } from "@tests/src/support/fakeServer";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
+import { disconnectNetwork, getButton } from "@tests/src/support/screenActions";
 import { createSite, MARKUP_NAME } from "@tests/support/sites";
-
-const getButton = (name) => screen.getByRole("button", { name });
+import { createCell } from "@tests/support/valueTiles";
 
 async function openReadout({ cells = {}, ...options } = {}) {
   const app = await renderApp(options);
@@ -115,7 +114,7 @@ describe("sources", () => {
 
   it("says that an uncached spot is not saved for offline use", async () => {
     const { network, chartPage } = await renderApp();
-    await act(async () => network.setConnected(false));
+    await disconnectNetwork(network);
 
     await longPressChart(chartPage);
 
@@ -181,7 +180,7 @@ describe("actions", () => {
 
   it("shares the name of a site at the spot as typed", async () => {
     const sites = [createSite(1), createSite(2, { ...OPEN_OCEAN, name: MARKUP_NAME })];
-    const { user, shareText } = await openReadout({ records: { sites: { sites } } });
+    const { user, shareText } = await openReadout({ sites });
 
     await user.press(getButton("Share"));
 

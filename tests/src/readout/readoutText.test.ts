@@ -5,7 +5,7 @@ import { formatField, getReadoutField } from "@/readout/readoutFields";
 import { formatReadoutLink, parseLinkPosition } from "@/readout/readoutLink";
 import { formatReportRange, isSeabedVisible } from "@/readout/visibilityNotes";
 import { buildPointSample } from "@core/pointSampler";
-import { createCell } from "@tests/src/support/fakeServer";
+import { createCell } from "@tests/support/valueTiles";
 
 const createDatedCell = (values, flags = {}) => ({
   tileDate: "2027-01-08",

@@ -2,10 +2,9 @@ import { screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Linking } from "react-native";
 import { renderApp } from "@tests/src/support/renderApp";
+import { getButton } from "@tests/src/support/screenActions";
 import { readRecord } from "@tests/src/support/storedRecords";
 import { PREMIUM_ENTITLEMENT } from "@tests/src/support/testServices";
-
-const getButton = (name) => screen.getByRole("button", { name });
 
 describe("Settings", () => {
   it("uses metric units by default", async () => {

@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { getPageCamera } from "@tests/src/support/chartActions";
-import { createSite } from "@tests/support/sites";
+import { readSavedSites, renderSites } from "@tests/src/support/renderSites";
 import {
   disconnectNetwork,
   getButton,
   performAccessibilityAction,
-  readSavedSites,
-  renderSites,
-} from "./renderSites";
-import { createHistoryDays } from "./siteResponses";
+} from "@tests/src/support/screenActions";
+import { createHistoryDays } from "@tests/src/support/siteResponses";
+import { createSite } from "@tests/support/sites";
 
 const SITE = createSite(0, {
   lat: 24.84,

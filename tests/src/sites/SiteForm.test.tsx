@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo, Platform } from "react-native";
 import { advanceTime } from "@tests/src/support/renderApp";
+import { readSavedSites, renderSites } from "@tests/src/support/renderSites";
+import { getButton } from "@tests/src/support/screenActions";
 import { createSite, createSites } from "@tests/support/sites";
-import { getButton, readSavedSites, renderSites } from "./renderSites";
 
 const SITE = createSite(0, { name: "Blue Corner", lat: 7.32542, lon: 134.22131 });
 

@@ -3,15 +3,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { createLayers } from "@tests/src/support/fakeServer";
-import { createSite, createSites, MARKUP_NAME } from "@tests/support/sites";
+import { readSavedSites, renderSites } from "@tests/src/support/renderSites";
 import {
   disconnectNetwork,
   getButton,
   performAccessibilityAction,
-  readSavedSites,
-  renderSites,
-} from "./renderSites";
-import { createHistoryDays } from "./siteResponses";
+} from "@tests/src/support/screenActions";
+import { createHistoryDays } from "@tests/src/support/siteResponses";
+import { createSite, createSites, MARKUP_NAME } from "@tests/support/sites";
 
 const REEF = createSite(0, { name: "Reef", visibilitiesM: [12] });
 const WALL = createSite(1, { name: "Wall", visibilitiesM: [30.5, null], visQuality: "dilated" });

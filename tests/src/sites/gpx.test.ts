@@ -5,7 +5,7 @@ import { createGpxDocument } from "@/sites/gpx/gpxExport";
 import { importGpx } from "@/sites/gpx/gpxImport";
 import { getNameKey, siteSchema } from "@/sites/siteSchema";
 import { createSite, createSites, MARKUP_NAME } from "@tests/support/sites";
-import { openSiteStore } from "./siteTestStore";
+import { openSiteStore } from "./openSiteStore";
 
 const PLOTTER_GPX = readFileSync("tests/src/sites/fixtures/plotter.gpx", "utf8");
 

@@ -1,17 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createSiteStores } from "@/sites/siteStores";
-import {
-  createKey,
-  NEXT_DATE,
-  overrideResponse,
-  runPendingWork,
-  startOfflineApp,
-} from "@tests/src/offline/offlineApp";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { NEXT_DATE, overrideResponse } from "@tests/src/support/fakeServer";
+import { createHistoryDays, createMonths } from "@tests/src/support/siteResponses";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 import { readRecord, STORAGE_KEY_PREFIX, writeRecords } from "@tests/src/support/storedRecords";
 import { createTestServices } from "@tests/src/support/testServices";
+import { createKey } from "@tests/src/support/tileFixtures";
 import { createSite, createSites } from "@tests/support/sites";
 import { createCell } from "@tests/support/valueTiles";
-import { createHistoryDays, createMonths } from "./siteResponses";
 
 const SITE = createSite(0);
 

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { STORAGE_KEY_PREFIX } from "@tests/src/support/storedRecords";
 import { createSite, createSites } from "@tests/support/sites";
-import { openSiteStore } from "./siteTestStore";
+import { openSiteStore } from "./openSiteStore";
 
 const SITES_KEY = `${STORAGE_KEY_PREFIX}sites`;
 const DRAFT = { name: "Blue Corner", notes: "", lat: 7.13, lon: 134.22 };

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { createViewMessage } from "./fakeChartPage";
 import { advanceTime } from "./renderApp";
 
 /** The centre of a visibility cell, far from any coast. */
@@ -9,11 +10,10 @@ export async function sendPageMessage(chartPage, message) {
   await advanceTime();
 }
 
-/** Reports a view one degree across, and runs the caching that a settled view starts. */
+/** Reports a view, and runs the caching that a settled view starts. */
 export async function moveChart(chartPage, { isSettled = true, ...cameraChanges } = {}) {
   const camera = { ...OPEN_OCEAN, zoom: 8, bearingDeg: 0, pitchDeg: 0, ...cameraChanges };
-  const bounds = [camera.lon - 0.5, camera.lat - 0.5, camera.lon + 0.5, camera.lat + 0.5];
-  await sendPageMessage(chartPage, { type: "viewChanged", camera, bounds, isSettled });
+  await sendPageMessage(chartPage, createViewMessage(camera, isSettled));
   await advanceTime(1000);
 }
 

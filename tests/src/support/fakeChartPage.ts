@@ -1,5 +1,11 @@
 import { useEffect, useImperativeHandle } from "react";
 
+/** Returns the page's report of a view that is one degree across. */
+export function createViewMessage(camera, isSettled = true) {
+  const bounds = [camera.lon - 0.5, camera.lat - 0.5, camera.lon + 0.5, camera.lat + 0.5];
+  return { type: "viewChanged", camera, bounds, isSettled };
+}
+
 /** Stands in for the WebView. `receivedMessages` holds what the app has posted to the page. */
 export function createFakeChartPage() {
   const page = {

@@ -7,6 +7,7 @@ import { getTileContentType } from "@core/tileKey";
 import { compressTile, createCell, createUniformTile } from "@tests/support/valueTiles";
 
 export const LATEST_DATE = "2027-01-08";
+export const NEXT_DATE = "2027-01-09";
 
 export function createLayers(latestDate = LATEST_DATE) {
   const publishedDates = latestDate ? listDates(addDays(latestDate, -30), latestDate) : [];
@@ -19,8 +20,6 @@ export function createLayers(latestDate = LATEST_DATE) {
     publishedDates: id === "bathy" ? [] : publishedDates,
   }));
 }
-
-export { createCell };
 
 function createJsonResponse(body) {
   return {
@@ -104,4 +103,18 @@ export function createFakeServer() {
     },
   };
   return server;
+}
+
+/** Answers the requests whose URL contains `urlPart` with `response`. Returns the undo function. */
+export function overrideResponse(server, urlPart, response) {
+  const { getResponse } = server;
+  server.getResponse = async (config) =>
+    config.url.includes(urlPart)
+      ? { headers: {}, data: new ArrayBuffer(0), ...(await response) }
+      : getResponse(config);
+  return () => Object.assign(server, { getResponse });
+}
+
+export function listTileRequests(server) {
+  return server.requests.flatMap(({ url }) => url.match(/^\/tiles\/(.*)/)?.[1] ?? []);
 }

@@ -16,12 +16,13 @@ export async function renderApp({
   isPremium = false,
   services = createTestServices({ isPremium }),
   settings = undefined,
+  sites = undefined,
   records = {},
 } = {}) {
   jest.useFakeTimers({ now: new Date(TEST_TIME) });
-  await writeRecords(
-    settings ? { settings: { ...DEFAULT_SETTINGS, ...settings }, ...records } : records,
-  );
+  if (settings) await writeRecords({ settings: { ...DEFAULT_SETTINGS, ...settings } });
+  if (sites) await writeRecords({ sites: { sites } });
+  await writeRecords(records);
 
   const { getPathname, unmount } = renderRouter("./src/app", {
     initialUrl: url,

@@ -1,19 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range } from "es-toolkit";
+import { BYTES_PER_MB } from "@/i18n/units";
 import { createTileIndex } from "@/offline/cache/tileIndex";
+import { runPendingWork } from "@tests/src/support/appLifetime";
 import { setAppState } from "@tests/src/support/appState";
-import { LATEST_DATE } from "@tests/src/support/fakeServer";
-import {
-  createKey,
-  KEYS_VIEW,
-  MB,
-  NEXT_DATE,
-  runPendingWork,
-  SINAI_VIEW,
-  startOfflineApp,
-} from "../offlineApp";
+import { LATEST_DATE, NEXT_DATE } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
+import { createKey, KEYS_VIEW, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 
-const LARGE_TILE = new Uint8Array(50 * MB);
+const LARGE_TILE = new Uint8Array(50 * BYTES_PER_MB);
 const SMALL_TILE = new Uint8Array(100);
 
 let app;
@@ -38,7 +33,7 @@ describe("eviction", () => {
     await storeTiles(createRowKeys([1, 2, 3, 4, 5]), LARGE_TILE);
 
     expect(listStoredColumns()).toEqual([2, 3, 4, 5]);
-    expect(app.tileCache.state.totalBytes).toBe(200 * MB);
+    expect(app.tileCache.state.totalBytes).toBe(200 * BYTES_PER_MB);
   });
 
   it("keeps an old tile that was viewed again", async () => {
@@ -130,8 +125,8 @@ describe("the stored index", () => {
     await restartedIndex.loadTiles();
 
     const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(restartedIndex.getTotalBytes()).toBe(3000 * MB);
-    expect(Math.max(...rows.map(([, json]) => json.length))).toBeLessThan(MB);
+    expect(restartedIndex.getTotalBytes()).toBe(3000 * BYTES_PER_MB);
+    expect(Math.max(...rows.map(([, json]) => json.length))).toBeLessThan(BYTES_PER_MB);
   });
 });
 

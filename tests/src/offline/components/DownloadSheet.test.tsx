@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { getButton } from "@tests/src/support/screenActions";
+import { KEYS_VIEW, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 import { DIVE_SITES } from "@tests/support/sites";
-import { KEYS_VIEW, SINAI_VIEW } from "../offlineApp";
-import { getButton, renderOffline, renderWithLargeRegion } from "./offlineScreen";
+import { renderOffline, renderWithLargeRegion } from "./renderOffline";
 
 describe("Download this view", () => {
   it("shows the estimate before it downloads", async () => {

@@ -1,17 +1,17 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { advanceTime } from "@tests/src/support/renderApp";
+import { disconnectNetwork, getButton } from "@tests/src/support/screenActions";
 import { readRecord } from "@tests/src/support/storedRecords";
+import { KEYS_VIEW, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 import { DIVE_SITES } from "@tests/support/sites";
-import { KEYS_VIEW, SINAI_VIEW } from "../offlineApp";
 import {
   createServicesWithResponse,
-  getButton,
   KEYS_REGION,
   OUTDATED_REGIONS,
   renderOffline,
   renderWithLargeRegion,
   slideCapTo,
-} from "./offlineScreen";
+} from "./renderOffline";
 
 it("explains offline use while nothing is saved", async () => {
   await renderOffline();
@@ -118,7 +118,7 @@ describe("a region", () => {
   it.each([
     ["is deleted after confirmation", true, 0],
     ["is kept when its deletion is cancelled", false, 1],
-  ])("%s", async (_title, isConfirmed, expectedCount) => {
+  ])("%s", async (_description, isConfirmed, expectedCount) => {
     const { pressButton, dialogs } = await renderOffline({ regions: [KEYS_REGION] });
     dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
@@ -171,7 +171,7 @@ describe("the storage limit", () => {
   it.each([
     ["stays while the slider is dragged", ["slidingStart", "valueChange"], "0 of 1,024 MB"],
     ["follows a screen reader's adjustment", ["valueChange"], "0 of 900 MB"],
-  ])("%s", async (_title, eventNames, expectedText) => {
+  ])("%s", async (_description, eventNames, expectedText) => {
     const { pressButton } = await renderOffline();
     await pressButton("Change storage limit");
 
@@ -184,7 +184,7 @@ describe("the storage limit", () => {
   it.each([
     ["drops below the downloads after confirmation", true, "partial"],
     ["stays above the downloads when the question is declined", false, "complete"],
-  ])("%s", async (_title, isConfirmed, expectedState) => {
+  ])("%s", async (_description, isConfirmed, expectedState) => {
     const { pressButton, dialogs } = await renderWithLargeRegion();
     dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
     await pressButton("Change storage limit");
@@ -204,7 +204,7 @@ it("names the cached day in the chart's offline badge after a newer day was publ
     services,
   });
 
-  await act(async () => network.setConnected(false));
+  await disconnectNetwork(network);
   await advanceTime(1000);
 
   expect(screen.getByText("Offline – showing cached data from 6 Jan")).toBeOnTheScreen();

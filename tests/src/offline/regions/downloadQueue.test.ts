@@ -1,13 +1,8 @@
 import { getRegionDate } from "@/offline/regions/offlineRegion";
-import {
-  KEYS_VIEW,
-  listTileRequests,
-  NEXT_DATE,
-  overrideResponse,
-  runPendingWork,
-  SINAI_VIEW,
-  startOfflineApp,
-} from "../offlineApp";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { listTileRequests, NEXT_DATE, overrideResponse } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
+import { KEYS_VIEW, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 
 const LAST_TILE_PATH = "bathy/7/70/46";
 
@@ -30,7 +25,7 @@ async function startStalledDownload() {
 
 describe("a download", () => {
   it("completes with the size of its files", async () => {
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
 
     expect(app.files.size).toBe(13);
     expect(region).toMatchObject({ state: "complete", bytes: app.getDiskBytes() });
@@ -39,7 +34,7 @@ describe("a download", () => {
   it("waits for the one before it", async () => {
     await startStalledDownload();
 
-    await app.download(SINAI_VIEW);
+    await app.downloadRegion(SINAI_VIEW);
 
     expect(listStates()).toEqual(["downloading", "queued"]);
   });
@@ -47,7 +42,7 @@ describe("a download", () => {
   it("reports the share of its tiles that have arrived", async () => {
     overrideResponse(app.server, LAST_TILE_PATH, new Promise(() => undefined));
 
-    await app.download(KEYS_VIEW);
+    await app.downloadRegion(KEYS_VIEW);
 
     expect(app.regions.progress.fraction).toBeCloseTo(12 / 13);
   });
@@ -65,7 +60,7 @@ describe("a download", () => {
   it("retries a failed tile 3 times and then becomes partial", async () => {
     overrideResponse(app.server, LAST_TILE_PATH, { status: 500 });
 
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
 
     expect(listTileRequests(app.server).filter((path) => path === LAST_TILE_PATH)).toHaveLength(4);
     expect(region.state).toBe("partial");
@@ -73,7 +68,7 @@ describe("a download", () => {
 
   it("requests only the missing tiles when it is retried", async () => {
     const restoreServer = overrideResponse(app.server, LAST_TILE_PATH, { status: 500 });
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     restoreServer();
     app.server.requests = [];
 
@@ -86,7 +81,7 @@ describe("a download", () => {
 
   it("is retried on the latest day when the server no longer has its own", async () => {
     const restoreServer = overrideResponse(app.server, LAST_TILE_PATH, { status: 500 });
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     restoreServer();
     await app.publishDate("2027-03-01");
 
@@ -99,7 +94,10 @@ describe("a download", () => {
   it("fails when the disk is full", async () => {
     app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
 
-    expect(await app.download(KEYS_VIEW)).toMatchObject({ state: "failed", isStorageFull: true });
+    expect(await app.downloadRegion(KEYS_VIEW)).toMatchObject({
+      state: "failed",
+      isStorageFull: true,
+    });
   });
 
   it("takes the day that was published while it waited for a connection", async () => {
@@ -143,13 +141,13 @@ describe("an update", () => {
   }
 
   it("replaces the earlier day's tiles", async () => {
-    await updateToNextDate(await app.download(KEYS_VIEW));
+    await updateToNextDate(await app.downloadRegion(KEYS_VIEW));
 
     expect([countFiles("vis/2027-01-08"), countFiles("vis/2027-01-09")]).toEqual([0, 5]);
   });
 
   it("takes the day that was published while it waited for a connection", async () => {
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     await app.publishDate(NEXT_DATE);
     await app.setConnected(false);
     app.regions.updateRegion(region.id);
@@ -163,7 +161,7 @@ describe("an update", () => {
   it("is refused when newly entitled layers take the region over 200 MB", async () => {
     // The download of this region, which is 123 MB for a free user, then ends at its first tile.
     app.services.tileFiles.writeBytes = () => Promise.reject(new Error("ENOSPC"));
-    const region = await app.download({ bounds: [-180, -85, 180, 85], zoom: 1 });
+    const region = await app.downloadRegion({ bounds: [-180, -85, 180, 85], zoom: 1 });
 
     app.premium.state.isPremium = true;
 
@@ -171,7 +169,7 @@ describe("an update", () => {
   });
 
   it("does not request the bathymetry again", async () => {
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     app.server.requests = [];
 
     await updateToNextDate(region);
@@ -180,7 +178,7 @@ describe("an update", () => {
   });
 
   it("leaves the earlier day complete and on the chart when it fails", async () => {
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     overrideResponse(app.server, "vis/2027-01-09/4/", { status: 500 });
 
     await updateToNextDate(region);
@@ -191,7 +189,7 @@ describe("an update", () => {
   });
 
   it("leaves the earlier day complete when it is cancelled", async () => {
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     overrideResponse(app.server, "vis/2027-01-09/4/", new Promise(() => undefined));
     await updateToNextDate(region);
 
@@ -202,7 +200,7 @@ describe("an update", () => {
 
   it("keeps the premium tiles on disk after the subscription has expired", async () => {
     app.premium.state.isPremium = true;
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
     app.premium.state.isPremium = false;
 
     await updateToNextDate(region);

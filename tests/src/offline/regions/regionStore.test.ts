@@ -1,16 +1,16 @@
 import { uniq } from "es-toolkit";
+import { BYTES_PER_MB } from "@/i18n/units";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { NEXT_DATE } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 import {
   ALLIGATOR_REEF,
   createKey,
   createPaddedTile,
   KEYS_VIEW,
-  MB,
-  NEXT_DATE,
-  runPendingWork,
   SINAI_VIEW,
-  startOfflineApp,
-} from "../offlineApp";
+} from "@tests/src/support/tileFixtures";
 
 const FIJI_VIEW = { bounds: [176, -19, -178, -16], zoom: 6 };
 
@@ -68,8 +68,8 @@ describe("planRegion", () => {
 
   it("refuses a region that does not fit beside the others", async () => {
     app.settings.setCacheCapMB(208);
-    serveLargeTiles(16 * MB);
-    await app.download(KEYS_VIEW);
+    serveLargeTiles(16 * BYTES_PER_MB);
+    await app.downloadRegion(KEYS_VIEW);
 
     expect(app.regions.planRegion(SINAI_VIEW).refusal).toBe("exceedsCap");
   });
@@ -83,7 +83,7 @@ describe("planRegion", () => {
 
 describe("a downloaded region", () => {
   it("has tiles on both sides of 180°", async () => {
-    await app.download(FIJI_VIEW);
+    await app.downloadRegion(FIJI_VIEW);
 
     const paths = [...app.files.keys()].filter((path) => path.startsWith("vis/2027-01-08/4/"));
     expect(paths.sort()).toEqual(["vis/2027-01-08/4/0/9", "vis/2027-01-08/4/31/9"]);
@@ -91,9 +91,9 @@ describe("a downloaded region", () => {
 
   it("draws and reads with its own date after browsing past the cap on a later day", async () => {
     app.settings.setCacheCapMB(200);
-    await app.download(KEYS_VIEW);
+    await app.downloadRegion(KEYS_VIEW);
     await app.publishDate(NEXT_DATE);
-    serveLargeTiles(30 * MB);
+    serveLargeTiles(30 * BYTES_PER_MB);
     for (const west of [1, 21, 41, 61, 81]) {
       app.viewCaching.setSettledView({ bounds: [west, 1, west + 1, 2], zoom: 4 });
       await runPendingWork();
@@ -112,7 +112,7 @@ describe("a downloaded region", () => {
     ["z-2", { z: 1, x: 0, y: 0 }, 1],
   ])("draws at %s", async (_description, coordinates, expectedZoom) => {
     app.premium.state.isPremium = true;
-    await app.download({ ...KEYS_VIEW, zoom: 2 });
+    await app.downloadRegion({ ...KEYS_VIEW, zoom: 2 });
     await app.setConnected(false);
 
     const response = await app.loadTile(createKey({ layerId: "truecolor", ...coordinates }));
@@ -121,14 +121,14 @@ describe("a downloaded region", () => {
   });
 
   it("does not lend its low zooms to a distant tile", async () => {
-    await app.download(KEYS_VIEW);
+    await app.downloadRegion(KEYS_VIEW);
     await app.setConnected(false);
 
     expect(await app.loadTile(createKey({ x: 2 }))).toEqual({ status: "unavailable" });
   });
 
   it("becomes partial when one of its files is lost", async () => {
-    await app.download(KEYS_VIEW);
+    await app.downloadRegion(KEYS_VIEW);
     app.files.delete("bathy/7/70/46");
 
     app = await app.restart();
@@ -137,19 +137,19 @@ describe("a downloaded region", () => {
   });
 
   it("becomes partial when the cap is lowered below its size", async () => {
-    serveLargeTiles(20 * MB);
-    const region = await app.download(KEYS_VIEW);
+    serveLargeTiles(20 * BYTES_PER_MB);
+    const region = await app.downloadRegion(KEYS_VIEW);
 
     app.settings.setCacheCapMB(200);
     await runPendingWork();
 
-    expect(region).toMatchObject({ state: "partial", bytes: 200 * MB });
+    expect(region).toMatchObject({ state: "partial", bytes: 200 * BYTES_PER_MB });
   });
 });
 
 describe("deleteRegion", () => {
   it("deletes the region's files", async () => {
-    const region = await app.download(KEYS_VIEW);
+    const region = await app.downloadRegion(KEYS_VIEW);
 
     await app.regions.deleteRegion(region.id);
 
@@ -157,8 +157,8 @@ describe("deleteRegion", () => {
   });
 
   it("keeps the tiles that another region uses", async () => {
-    const largeRegion = await app.download({ bounds: [-83, 23, -79, 26], zoom: 6 });
-    const smallRegion = await app.download(KEYS_VIEW);
+    const largeRegion = await app.downloadRegion({ bounds: [-83, 23, -79, 26], zoom: 6 });
+    const smallRegion = await app.downloadRegion(KEYS_VIEW);
 
     await app.regions.deleteRegion(largeRegion.id);
     await runPendingWork();

@@ -1,3 +1,6 @@
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { listTileRequests, NEXT_DATE } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 import { createTestServices } from "@tests/src/support/testServices";
 import {
   ALLIGATOR_REEF,
@@ -5,11 +8,7 @@ import {
   createPaddedTile,
   createVisibilityTile,
   KEYS_VIEW,
-  listTileRequests,
-  NEXT_DATE,
-  runPendingWork,
-  startOfflineApp,
-} from "../offlineApp";
+} from "@tests/src/support/tileFixtures";
 
 let app;
 beforeEach(async () => {

@@ -1,14 +1,8 @@
 import { range } from "es-toolkit";
-import {
-  createKey,
-  listTileRequests,
-  overrideResponse,
-  REEF_KEY,
-  REEF_PATH,
-  runPendingWork,
-  SINAI_VIEW,
-  startOfflineApp,
-} from "../offlineApp";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { listTileRequests, overrideResponse } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
+import { createKey, REEF_KEY, REEF_PATH, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 
 let app;
 beforeEach(async () => {

@@ -1,12 +1,7 @@
-import {
-  createKey,
-  listTileRequests,
-  overrideResponse,
-  REEF_KEY,
-  REEF_PATH,
-  runPendingWork,
-  startOfflineApp,
-} from "../offlineApp";
+import { runPendingWork } from "@tests/src/support/appLifetime";
+import { listTileRequests, overrideResponse } from "@tests/src/support/fakeServer";
+import { startOfflineApp } from "@tests/src/support/startOfflineApp";
+import { createKey, REEF_KEY, REEF_PATH } from "@tests/src/support/tileFixtures";
 
 let app;
 beforeEach(async () => {
@@ -83,7 +78,7 @@ describe("offline", () => {
     ["draws a tile from its parent", "vis", 3, { status: "loaded", zoom: 3 }],
     ["does not draw a tile from its grandparent", "vis", 2, { status: "unavailable" }],
     ["draws bathymetry from any ancestor", "bathy", 0, { status: "loaded", zoom: 0 }],
-  ])("%s", async (_title, layerId, cachedZoom, expectedResponse) => {
+  ])("%s", async (_description, layerId, cachedZoom, expectedResponse) => {
     await app.loadTile(createKey({ layerId, z: cachedZoom }));
     await app.setConnected(false);
 

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BYTES_PER_MB } from "@/i18n/units";
 import { sendPageMessage } from "@tests/src/support/chartActions";
-import { createLayers, LATEST_DATE } from "@tests/src/support/fakeServer";
+import { createLayers, LATEST_DATE, overrideResponse } from "@tests/src/support/fakeServer";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
+import { getButton } from "@tests/src/support/screenActions";
 import { createTestServices } from "@tests/src/support/testServices";
+import { KEYS_VIEW, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 import { createRegion } from "@tests/support/regions";
-import { KEYS_VIEW, MB, overrideResponse, SINAI_VIEW } from "../offlineApp";
 
 export const KEYS_REGION = createRegion("Florida Keys", KEYS_VIEW, createLayers());
 export const OUTDATED_REGIONS = [
@@ -12,16 +14,9 @@ export const OUTDATED_REGIONS = [
   createRegion("Sinai", SINAI_VIEW, createLayers("2027-01-06")),
 ];
 
-export const getButton = (name) => screen.getByRole("button", { name });
-
 /** `regions` are stored as queued, so they download while the app starts. */
-export async function renderOffline({
-  regions = [],
-  sites = [],
-  view = undefined,
-  ...options
-} = {}) {
-  const records = { regions: { regions }, sites: { sites } };
+export async function renderOffline({ regions = [], view = undefined, ...options } = {}) {
+  const records = { regions: { regions } };
   const app = await renderApp({ url: "/offline", records, ...options });
   if (view) {
     const camera = { lat: 24.85, lon: -80.65, zoom: view.zoom, bearingDeg: 0, pitchDeg: 0 };
@@ -44,7 +39,7 @@ export function createServicesWithResponse(urlPart, response) {
 
 /** Starts with a region of 240 MB: six true-colour tiles of 40 MB. */
 export function renderWithLargeRegion(options = {}) {
-  const jpegBytes = new Uint8Array(40 * MB);
+  const jpegBytes = new Uint8Array(40 * BYTES_PER_MB);
   jpegBytes.set([0xff, 0xd8]);
   jpegBytes.set([0xff, 0xd9], jpegBytes.length - 2);
   const response = {

@@ -1,5 +1,5 @@
 import { addDays, listDates } from "@core/dataDates";
-import { LATEST_DATE } from "@tests/src/support/fakeServer";
+import { LATEST_DATE } from "./fakeServer";
 
 /** `visibilitiesM` holds the last days, up to `LATEST_DATE`. The days before them have no data. */
 export function createHistoryDays(visibilitiesM, visQuality = "satellite") {

@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, renderApp } from "@tests/src/support/renderApp";
-import { readRecord } from "@tests/src/support/storedRecords";
-import { createTestServices } from "@tests/src/support/testServices";
+import { renderApp } from "./renderApp";
 import { createHistoryDays, createMonths } from "./siteResponses";
+import { readRecord } from "./storedRecords";
+import { createTestServices } from "./testServices";
 
 /** A site's `visibilitiesM`, `visQuality` and `monthlyVisM` set the server's answers for it. */
 export function renderSites({ url, sites = [], isPremium = false, server = {}, ...options }) {
@@ -17,23 +16,9 @@ export function renderSites({ url, sites = [], isPremium = false, server = {}, .
       createMonths(findSite(position)?.monthlyVisM ?? Array(12).fill(null)),
     ...server,
   });
-  return renderApp({ url, services, records: { sites: { sites } }, ...options });
-}
-
-export function getButton(name) {
-  return screen.getByRole("button", { name });
+  return renderApp({ url, services, sites, ...options });
 }
 
 export async function readSavedSites() {
   return (await readRecord("sites")).sites;
-}
-
-export async function disconnectNetwork(network) {
-  await act(async () => network.setConnected(false));
-  await advanceTime();
-}
-
-export async function performAccessibilityAction(element, actionName) {
-  fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
-  await advanceTime();
 }
