@@ -1,3 +1,6 @@
+/** Decimal megabytes, as iOS and Android report storage. */
+export const BYTES_PER_MB = 1_000_000;
+
 /** For per-cell loops: V8 compiles `Math.round` to a branch, which is mispredicted on real data. */
 export function roundToInteger(value: number): number {
   return Math.floor(value + 0.5);

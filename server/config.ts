@@ -1,9 +1,9 @@
 import { existsSync } from "node:fs";
+import { BYTES_PER_MB } from "@core/numbers";
 import { omitBy } from "es-toolkit";
 import { z } from "zod";
 
 const ENV_FILE_PATH = ".env";
-const BYTES_PER_MB = 1_000_000;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: "must be an http or https URL" });
 const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ""));

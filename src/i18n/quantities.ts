@@ -1,9 +1,8 @@
 import { memoize } from "es-toolkit";
 import { t } from "i18next";
-import { roundToDecimals } from "@core/numbers";
+import { BYTES_PER_MB, roundToDecimals } from "@core/numbers";
 import type { common } from "./en/common";
 import {
-  BYTES_PER_MB,
   convertCelsiusToFahrenheit,
   convertMetresToFeet,
   convertSpeedToKnots,

@@ -9,9 +9,6 @@ const KNOTS_PER_METRE_PER_SECOND = 3600 / 1852;
 export const METRES_PER_MILE = 1609.344;
 export const METRES_PER_KILOMETRE = 1000;
 
-/** Decimal megabytes, as iOS and Android report storage. */
-export const BYTES_PER_MB = 1_000_000;
-
 export function convertMetresToFeet(lengthM: number): number {
   return lengthM * FEET_PER_METRE;
 }

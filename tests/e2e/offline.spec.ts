@@ -1,7 +1,7 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { range, sumBy } from "es-toolkit";
 import sharp from "sharp";
 import { formatShortDate } from "@/i18n/dates";
-import { BYTES_PER_MB } from "@/i18n/units";
 import { DEFAULT_SELECTION } from "@/layers/layerSelection";
 import { encodeShard } from "@/offline/cache/shardRecord";
 import { formatTilePath } from "@core/tileKey";

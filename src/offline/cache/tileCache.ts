@@ -1,6 +1,6 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { throttle } from "es-toolkit";
 import { proxy } from "valtio";
-import { BYTES_PER_MB } from "@/i18n/units";
 import type { BaseStores } from "@/services/baseStores";
 import type { DataDate } from "@core/dataDates";
 import type { BoundingBox } from "@core/geography";

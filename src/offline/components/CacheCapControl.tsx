@@ -1,9 +1,9 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { formatNumber, describeByteSize } from "@/i18n/quantities";
-import { BYTES_PER_MB } from "@/i18n/units";
 import { useStores } from "@/services/storesContext";
 import { MAX_CACHE_CAP_MB, MIN_CACHE_CAP_MB } from "@/settings/settingsStore";
 import { Slider } from "@/ui/Slider";

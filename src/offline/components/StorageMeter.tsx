@@ -1,9 +1,9 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { formatByteSize, describeByteSize } from "@/i18n/quantities";
-import { BYTES_PER_MB } from "@/i18n/units";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";

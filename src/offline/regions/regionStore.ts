@@ -1,7 +1,7 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { randomUUID } from "expo-crypto";
 import { proxy } from "valtio";
 import { subscribeKey } from "valtio/utils";
-import { BYTES_PER_MB } from "@/i18n/units";
 import type { BaseStores } from "@/services/baseStores";
 import type { TileSet, Viewport } from "../tileRanges";
 import { listEntitledTileSets } from "../tileSets";

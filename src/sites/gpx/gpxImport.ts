@@ -1,6 +1,6 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { delay } from "es-toolkit";
 import { formatPosition } from "@/i18n/coordinates";
-import { BYTES_PER_MB } from "@/i18n/units";
 import type { PickedDocument } from "@/services/services";
 import { positionSchema } from "@core/geography";
 import {

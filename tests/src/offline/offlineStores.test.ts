@@ -1,7 +1,7 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { delay, sumBy } from "es-toolkit";
 import * as fc from "fast-check";
-import { BYTES_PER_MB } from "@/i18n/units";
 import { listPinnedLayers } from "@/offline/regions/regionStorage";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
 import { addDays } from "@core/dataDates";

@@ -1,6 +1,6 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range } from "es-toolkit";
-import { BYTES_PER_MB } from "@/i18n/units";
 import { createTileIndex } from "@/offline/cache/tileIndex";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { setAppState } from "@tests/src/support/appState";

@@ -1,5 +1,5 @@
+import { BYTES_PER_MB } from "@core/numbers";
 import { uniq } from "es-toolkit";
-import { BYTES_PER_MB } from "@/i18n/units";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { NEXT_DATE } from "@tests/src/support/fakeServer";
