@@ -1,9 +1,9 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { range, sumBy } from "es-toolkit";
 import sharp from "sharp";
 import { formatShortDate } from "@/i18n/dates";
 import { DEFAULT_SELECTION } from "@/layers/layerSelection";
 import { encodeShard } from "@/offline/cache/shardRecord";
+import { BYTES_PER_MB } from "@core/numbers";
 import { formatTilePath } from "@core/tileKey";
 import { expect, fetchApiJson, fetchVisibilityLayer, test } from "@tests/e2e/support/fixtures";
 import { FLORIDA_KEYS } from "@tests/e2e/support/previewApp";

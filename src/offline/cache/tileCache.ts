@@ -1,10 +1,10 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { throttle } from "es-toolkit";
 import { proxy } from "valtio";
 import type { BaseStores } from "@/services/baseStores";
 import type { DataDate } from "@core/dataDates";
 import type { BoundingBox } from "@core/geography";
 import type { LayerId } from "@core/layers";
+import { BYTES_PER_MB } from "@core/numbers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
 import type { FileStore } from "../fileStore";
 import type { TileKeyRange, Viewport } from "../tileRanges";

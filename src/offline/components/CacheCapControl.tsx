@@ -1,4 +1,3 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +9,7 @@ import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { WrappingRow } from "@/ui/WrappingRow";
+import { BYTES_PER_MB } from "@core/numbers";
 
 const CAP_STEP_MB = 100;
 

@@ -1,4 +1,3 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +10,7 @@ import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { RADII, SPACING, useTheme } from "@/ui/theme";
 import { WrappingRow } from "@/ui/WrappingRow";
+import { BYTES_PER_MB } from "@core/numbers";
 import { CacheCapSheet } from "./CacheCapSheet";
 
 const BAR_HEIGHT = 8;

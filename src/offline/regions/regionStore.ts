@@ -1,8 +1,8 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { randomUUID } from "expo-crypto";
 import { proxy } from "valtio";
 import { subscribeKey } from "valtio/utils";
 import type { BaseStores } from "@/services/baseStores";
+import { BYTES_PER_MB } from "@core/numbers";
 import type { TileSet, Viewport } from "../tileRanges";
 import { listEntitledTileSets } from "../tileSets";
 import { createDownloadQueue, type DownloadQueueDependencies } from "./downloadQueue";

@@ -1,8 +1,8 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { delay } from "es-toolkit";
 import { formatPosition } from "@/i18n/coordinates";
 import type { PickedDocument } from "@/services/services";
 import { positionSchema } from "@core/geography";
+import { BYTES_PER_MB } from "@core/numbers";
 import {
   collectNameKeys,
   createUniqueDraftSchema,

@@ -1,4 +1,3 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { delay, sumBy } from "es-toolkit";
 import * as fc from "fast-check";
@@ -6,6 +5,7 @@ import { listPinnedLayers } from "@/offline/regions/regionStorage";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
 import { addDays } from "@core/dataDates";
 import { normalizeBoundingBox } from "@core/geography";
+import { BYTES_PER_MB } from "@core/numbers";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { startOfflineApp } from "@tests/src/support/startOfflineApp";
 import { createTestServices } from "@tests/src/support/testServices";

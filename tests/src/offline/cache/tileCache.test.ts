@@ -1,7 +1,7 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range } from "es-toolkit";
 import { createTileIndex } from "@/offline/cache/tileIndex";
+import { BYTES_PER_MB } from "@core/numbers";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { setAppState } from "@tests/src/support/appState";
 import { LATEST_DATE, NEXT_DATE } from "@tests/src/support/fakeServer";

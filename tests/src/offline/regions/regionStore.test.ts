@@ -1,6 +1,6 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { uniq } from "es-toolkit";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
+import { BYTES_PER_MB } from "@core/numbers";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { NEXT_DATE } from "@tests/src/support/fakeServer";
 import { startOfflineApp } from "@tests/src/support/startOfflineApp";
