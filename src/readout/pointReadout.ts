@@ -14,6 +14,7 @@ export interface PointReadout extends CachedPoint {
 interface ReadoutRequest {
   position: Position;
   pickedDate: DataDate | undefined;
+  chartZoom: number;
   signal: AbortSignal;
   onReadout(readout: PointReadout): void;
 }
@@ -38,8 +39,10 @@ async function checkBathymetryTile(
 /** Reports the cached sample at once, and then the server's. */
 export async function loadPointReadout(stores: DataStores, request: ReadoutRequest): Promise<void> {
   const { cachedPoints, api, connectivity } = stores;
-  const { position, pickedDate, signal, onReadout } = request;
-  let readout = createCachedReadout(await cachedPoints.readCachedPoint(position, { pickedDate }));
+  const { position, pickedDate, chartZoom, signal, onReadout } = request;
+  let readout = createCachedReadout(
+    await cachedPoints.readCachedPoint(position, { pickedDate, chartZoom }),
+  );
 
   function updateReadout(changes: Partial<PointReadout>): void {
     readout = { ...readout, ...changes };

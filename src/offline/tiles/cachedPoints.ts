@@ -6,6 +6,7 @@ import { addDays, type DataDate } from "@core/dataDates";
 import type { Position } from "@core/geography";
 import { VALUE_LAYER_IDS, type ValueLayerId } from "@core/layers";
 import { buildPointSample, sampleCell, type PointCells } from "@core/pointSampler";
+import { getTileZoom } from "@core/tileKey";
 import { locateCell } from "@core/valueGrid";
 import { MAX_AGE_DAYS } from "@core/valueTile";
 import type { TileCache } from "../cache/tileCache";
@@ -22,6 +23,8 @@ export interface CachedPoint {
 interface CachedPointOptions {
   pickedDate?: DataDate;
   layerIds?: readonly ValueLayerId[];
+  /** Keeps a finer tile from being read in place of the newer day that the chart draws. */
+  chartZoom?: number;
 }
 
 interface CachedPointDependencies extends Pick<BaseStores, "catalog" | "connectivity" | "premium"> {
@@ -43,20 +46,32 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
   }
 
   /** Lists the cached tiles that contain `position`, best first. */
-  function listCandidateKeys(layerId: ValueLayerId, position: Position, pickedDate?: DataDate) {
+  function listCandidateKeys(
+    layerId: ValueLayerId,
+    position: Position,
+    { pickedDate, chartZoom = Infinity }: CachedPointOptions,
+  ) {
     const dates = listUsableDates(layerId, pickedDate);
-    const keys = range(catalog.getMaxZoom(layerId) + 1)
+    const maxZoom = catalog.getMaxZoom(layerId);
+    const keys = range(maxZoom + 1)
       .map((zoom) => locateCell(position, zoom).tile)
       .flatMap(({ z, x, y }) => dates.map((date): ValueTileKey => ({ layerId, date, z, x, y })))
       .filter(tileCache.findTile);
 
     // The order follows the chart, which falls back to a finer, older day only without a server.
     const isDateFixed = pickedDate !== undefined || connectivity.isServerReachable();
-    return orderBy(keys, isDateFixed ? ["date", "z"] : ["z", "date"], ["desc"]);
+    if (isDateFixed) return orderBy(keys, ["date", "z"], ["desc"]);
+
+    const drawnZoom = getTileZoom({ id: layerId, maxZoom }, chartZoom);
+    return orderBy(keys, [({ z }) => Math.min(z, drawnZoom), "date", "z"], ["desc"]);
   }
 
-  async function readLayerCell(layerId: ValueLayerId, position: Position, pickedDate?: DataDate) {
-    for (const key of listCandidateKeys(layerId, position, pickedDate)) {
+  async function readLayerCell(
+    layerId: ValueLayerId,
+    position: Position,
+    options: CachedPointOptions,
+  ) {
+    for (const key of listCandidateKeys(layerId, position, options)) {
       const tile = await valueTiles.readValueTile(key, { isCacheOnly: true });
       if (tile === "unavailable") continue;
       const { cellIndex } = locateCell(position, key.z);
@@ -67,7 +82,7 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
 
   async function readCachedPoint(
     position: Position,
-    { pickedDate, layerIds = VALUE_LAYER_IDS }: CachedPointOptions = {},
+    { pickedDate, chartZoom, layerIds = VALUE_LAYER_IDS }: CachedPointOptions = {},
   ): Promise<CachedPoint> {
     await tileCache.indexLoaded;
     const cells: PointCells = {};
@@ -76,7 +91,7 @@ export function createCachedPoints(dependencies: CachedPointDependencies) {
 
     for (const layerId of layerIds) {
       if (!canUseLayer(layerId, premium.state.isPremium)) continue;
-      const reading = await readLayerCell(layerId, position, pickedDate);
+      const reading = await readLayerCell(layerId, position, { pickedDate, chartZoom });
       if (!reading) {
         uncachedLayerIds.push(layerId);
         continue;

@@ -17,9 +17,11 @@ export function useCrosshairReadout(layerIds: readonly ValueLayerId[]): PointRea
       latestReadId += 1;
       const readId = latestReadId;
       const { pickedDate } = activeLayers.state;
-      const cachedPoint = await cachedPoints.readCachedPoint(chart.liveView.camera, {
+      const { camera } = chart.liveView;
+      const cachedPoint = await cachedPoints.readCachedPoint(camera, {
         pickedDate,
         layerIds,
+        chartZoom: camera.zoom,
       });
       if (readId === latestReadId) setReadout(createCachedReadout(cachedPoint));
     }

@@ -21,6 +21,7 @@ export function usePointReadout(position: Position) {
     void loadPointReadout(stores, {
       position,
       pickedDate,
+      chartZoom: stores.chart.liveView.camera.zoom,
       signal: controller.signal,
       onReadout: setReadout,
     });

@@ -13,6 +13,7 @@ import { advanceTime, renderApp } from "@tests/src/support/renderApp";
 import { disconnectNetwork, getButton } from "@tests/src/support/screenActions";
 import { createTestServices } from "@tests/src/support/testServices";
 import { createSite, MARKUP_NAME } from "@tests/support/sites";
+import { createCell } from "@tests/support/valueTiles";
 
 async function failPage(chartPage, failureCount) {
   for (let index = 0; index < failureCount; index += 1) {
@@ -36,6 +37,21 @@ describe("data bar", () => {
     await moveChart(chartPage, { lon: 60, isSettled: false });
 
     expect(getButton("Visibility at the crosshair: Not saved")).toBeOnTheScreen();
+  });
+
+  it("shows the chart's day offline, although an older day is cached in more detail", async () => {
+    const { chartPage, server, network } = await renderApp();
+    await moveChart(chartPage);
+    await moveChart(chartPage, { zoom: 2 });
+    server.layers = createLayers("2027-01-09");
+    server.cells.vis = createCell([20]);
+    await act(async () => network.setConnected(true));
+    await advanceTime(1000);
+
+    await act(async () => network.setConnected(false));
+    await moveChart(chartPage, { zoom: 2 });
+
+    expect(getButton("Visibility at the crosshair: ≈ 24.0 m")).toBeOnTheScreen();
   });
 });
 

@@ -104,6 +104,16 @@ it.each([
   expect((await readPoint()).sample.date).toBe(expectedDate);
 });
 
+it("reads the finest tile of the day that a zoomed-out chart draws offline", async () => {
+  await storeVisibility(10);
+  await storeVisibility(20, { z: 2, date: NEXT_DATE });
+  await storeVisibility(30, { z: 3, date: NEXT_DATE });
+
+  await app.setConnected(false);
+
+  expect((await readPoint({ chartZoom: 2 })).sample.visM).toBe(36);
+});
+
 it("ignores the days after a picked date", async () => {
   await storeVisibility(10, { date: "2027-01-05" });
   await storeVisibility(20);
