@@ -1,4 +1,5 @@
 import { formatLatitude, formatPosition } from "@/i18n/coordinates";
+import { formatDateAge } from "@/i18n/dates";
 import {
   formatByteSize,
   formatDistance,
@@ -9,6 +10,19 @@ import {
   joinQuantity,
   markApproximate,
 } from "@/i18n/quantities";
+
+describe("dates", () => {
+  // A time without an offset is in the device's time zone.
+  it.each([
+    ["2027-01-07T23:59", "today"],
+    ["2027-01-08T00:00", "yesterday"],
+    ["2027-01-09T00:00", "2 days ago"],
+  ])("at the local time %s, gives 2027-01-07 the age %j", (localTime, expectedAge) => {
+    jest.useFakeTimers({ now: new Date(localTime) });
+
+    expect(formatDateAge("2027-01-07")).toBe(expectedAge);
+  });
+});
 
 describe("quantities", () => {
   it("shows metric visibility with one decimal", () => {
