@@ -19,21 +19,27 @@ it("is offline without a probe when the device has no network", async () => {
   expect(app.server.requests).toEqual([]);
 });
 
-it.each([
+describe.each([
   ["an error status", { status: 503 }],
   ["a captive portal's page", { status: 200, data: "<html>Sign in</html>" }],
   ["an empty body", { status: 200, data: "" }],
   ["truncated JSON", { status: 200, data: '[{"id":"vis"' }],
-])("is offline and keeps the layer list after %s", async (_description, response) => {
-  overrideResponse(app.server, "/layers", response);
+])("after a probe that returns %s", (_description, response) => {
+  beforeEach(async () => {
+    overrideResponse(app.server, "/layers", response);
+    await app.connectivity.probeServer();
+  });
 
-  await app.connectivity.probeServer();
+  it("is offline", () => {
+    expect(app.connectivity.state.isOffline).toBe(true);
+  });
 
-  expect(app.connectivity.state.isOffline).toBe(true);
-  expect(app.catalog.state.layers).toHaveLength(6);
+  it("keeps the layer list", () => {
+    expect(app.catalog.state.layers).toHaveLength(6);
+  });
 });
 
-it("does not count on the server 2 seconds into an unanswered probe", async () => {
+it("treats the server as unreachable 2 seconds into an unanswered probe", async () => {
   app.server.connection = "unresponsive";
 
   app.connectivity.probeServer();

@@ -114,14 +114,23 @@ describe("an edited site", () => {
     );
   });
 
-  it("keeps the typed text when the write fails", async () => {
-    const { user, dialogs } = await renderEditor();
+  async function saveWithFullDisk() {
+    const app = await renderEditor();
     await fillField("Name", "Blue Holes");
     AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+    await app.user.press(getButton("Save"));
+    return app;
+  }
 
-    await user.press(getButton("Save"));
+  it("reports a failed write", async () => {
+    const { dialogs } = await saveWithFullDisk();
 
     expect(dialogs.showNotice.mock.lastCall[0].title).toBe("The site wasn’t saved");
+  });
+
+  it("keeps the typed text when the write fails", async () => {
+    await saveWithFullDisk();
+
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Blue Holes");
   });
 

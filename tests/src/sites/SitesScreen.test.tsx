@@ -61,8 +61,13 @@ describe("rows", () => {
   it("keeps the readings offline", async () => {
     await disconnectNetwork((await renderList()).network);
 
-    expect(screen.getByText(/^Offline\. /)).toBeVisible();
     expect(screen.getByText("12.0 m")).toBeVisible();
+  });
+
+  it("shows a notice while offline", async () => {
+    await disconnectNetwork((await renderList()).network);
+
+    expect(screen.getByText(/^Offline\. /)).toBeVisible();
   });
 
   it("marks the newest stored reading as older after days without a signal", async () => {

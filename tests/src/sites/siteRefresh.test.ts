@@ -96,7 +96,10 @@ describe("online", () => {
   it("drops a reading that is 6 days old", async () => {
     const app = await startWithHistory([18, null, null, null, null, null, null]);
 
-    expect(app.getConditions().visibility).toBeUndefined();
+    expect(app.getConditions()).toMatchObject({
+      history: { lastDate: "2027-01-08" },
+      visibility: undefined,
+    });
   });
 
   it("keeps the stored history when a refresh fails", async () => {

@@ -25,7 +25,7 @@ it("counts an emoji as one character of the name", async () => {
 
   await store.addSites([{ ...DRAFT, name: "🐠".repeat(60) }]);
 
-  expect(store.state.sites).toHaveLength(1);
+  expect(store.state.sites[0].name).toBe("🐠".repeat(60));
 });
 
 it.each([

@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { range } from "es-toolkit";
 import { createTileIndex } from "@/offline/cache/tileIndex";
+import { createRecordStorage } from "@/storage/recordStorage";
 import { BYTES_PER_MB } from "@core/numbers";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { setAppState } from "@tests/src/support/appState";
 import { LATEST_DATE, NEXT_DATE } from "@tests/src/support/fakeServer";
 import { startOfflineApp } from "@tests/src/support/startOfflineApp";
+import { STORAGE_KEY_PREFIX } from "@tests/src/support/storedRecords";
 import { createKey, KEYS_VIEW, SINAI_VIEW } from "@tests/src/support/tileFixtures";
 
 const LARGE_TILE = new Uint8Array(50 * BYTES_PER_MB);
@@ -112,20 +114,33 @@ describe("the stored index", () => {
 
     expect(countShardWrites()).toBe(1);
   });
+});
 
-  it("loads 150,000 tiles after a restart, from rows under 1 MB", async () => {
-    const index = createTileIndex(app.storage);
+describe("a stored index of 150,000 tiles", () => {
+  const storage = createRecordStorage(STORAGE_KEY_PREFIX, jest.fn());
+  let rows;
+
+  beforeAll(async () => {
+    await AsyncStorage.clear();
+    const index = createTileIndex(storage);
     for (const tileNumber of range(150_000)) {
       const coordinates = { z: 9, x: tileNumber % 512, y: Math.floor(tileNumber / 512) };
       index.addTile({ layerId: "truecolor", date: LATEST_DATE, ...coordinates }, 20_000);
     }
     await index.saveChanges();
+    rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  });
 
-    const restartedIndex = createTileIndex(app.storage);
+  it("loads after a restart", async () => {
+    await AsyncStorage.multiSet(rows);
+    const restartedIndex = createTileIndex(storage);
+
     await restartedIndex.loadTiles();
 
-    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(restartedIndex.getTotalBytes()).toBe(3000 * BYTES_PER_MB);
+  });
+
+  it("keeps every row under 1 MB", () => {
     expect(Math.max(...rows.map(([, json]) => json.length))).toBeLessThan(BYTES_PER_MB);
   });
 });

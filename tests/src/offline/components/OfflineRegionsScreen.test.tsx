@@ -17,6 +17,11 @@ it("explains offline use while nothing is saved", async () => {
   await renderOffline();
 
   expect(screen.getByText("Take the chart to sea")).toBeOnTheScreen();
+});
+
+it("shows the default storage limit", async () => {
+  await renderOffline();
+
   expect(screen.getByText("0 of 1,024 MB")).toBeOnTheScreen();
 });
 
@@ -27,10 +32,15 @@ describe("a running download", () => {
     return renderOffline({ services, regions });
   }
 
-  it("shows its progress and the queue behind it", async () => {
+  it("shows its progress", async () => {
     await renderStalledDownload();
 
     expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 38 });
+  });
+
+  it("shows the next region as waiting", async () => {
+    await renderStalledDownload();
+
     expect(getButton("Sinai, Waiting to download")).toBeOnTheScreen();
   });
 

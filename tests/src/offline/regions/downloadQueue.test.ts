@@ -47,7 +47,7 @@ describe("a download", () => {
     expect(app.regions.progress.fraction).toBeCloseTo(12 / 13);
   });
 
-  it("gives way to the next one when it is cancelled", async () => {
+  it("starts the next one when it is cancelled", async () => {
     const region = await startStalledDownload();
     app.queueDownload(SINAI_VIEW);
 
@@ -57,12 +57,19 @@ describe("a download", () => {
     expect(listStates()).toEqual(["complete"]);
   });
 
-  it("retries a failed tile 3 times and then becomes partial", async () => {
+  it("retries a failed tile 3 times", async () => {
+    overrideResponse(app.server, LAST_TILE_PATH, { status: 500 });
+
+    await app.downloadRegion(KEYS_VIEW);
+
+    expect(listTileRequests(app.server).filter((path) => path === LAST_TILE_PATH)).toHaveLength(4);
+  });
+
+  it("becomes partial when a tile fails", async () => {
     overrideResponse(app.server, LAST_TILE_PATH, { status: 500 });
 
     const region = await app.downloadRegion(KEYS_VIEW);
 
-    expect(listTileRequests(app.server).filter((path) => path === LAST_TILE_PATH)).toHaveLength(4);
     expect(region.state).toBe("partial");
   });
 
@@ -177,15 +184,23 @@ describe("an update", () => {
     expect(listTileRequests(app.server)).toHaveLength(5);
   });
 
-  it("leaves the earlier day complete and on the chart when it fails", async () => {
-    const region = await app.downloadRegion(KEYS_VIEW);
-    overrideResponse(app.server, "vis/2027-01-09/4/", { status: 500 });
+  describe("that fails", () => {
+    let region;
 
-    await updateToNextDate(region);
+    beforeEach(async () => {
+      region = await app.downloadRegion(KEYS_VIEW);
+      overrideResponse(app.server, "vis/2027-01-09/4/", { status: 500 });
+      await updateToNextDate(region);
+    });
 
-    expect(region.state).toBe("complete");
-    expect(countFiles("vis/2027-01-08")).toBe(5);
-    expect(app.tileCache.findCachedDate("vis", KEYS_VIEW)).toBe("2027-01-08");
+    it("leaves the earlier day complete", () => {
+      expect(region.state).toBe("complete");
+      expect(countFiles("vis/2027-01-08")).toBe(5);
+    });
+
+    it("leaves the earlier day on the offline chart", () => {
+      expect(app.tileCache.findCachedDate("vis", KEYS_VIEW)).toBe("2027-01-08");
+    });
   });
 
   it("leaves the earlier day complete when it is cancelled", async () => {

@@ -9,6 +9,7 @@ import {
   createKey,
   createPaddedTile,
   KEYS_VIEW,
+  REEF_KEY,
   SINAI_VIEW,
 } from "@tests/src/support/tileFixtures";
 
@@ -89,22 +90,32 @@ describe("a downloaded region", () => {
     expect(paths.sort()).toEqual(["vis/2027-01-08/4/0/9", "vis/2027-01-08/4/31/9"]);
   });
 
-  it("draws and reads with its own date after browsing past the cap on a later day", async () => {
-    app.settings.setCacheCapMB(200);
-    await app.downloadRegion(KEYS_VIEW);
-    await app.publishDate(NEXT_DATE);
-    serveLargeTiles(30 * BYTES_PER_MB);
-    for (const west of [1, 21, 41, 61, 81]) {
-      app.viewCaching.setSettledView({ bounds: [west, 1, west + 1, 2], zoom: 4 });
-      await runPendingWork();
-    }
+  describe("after browsing past the cap on a later day", () => {
+    beforeEach(async () => {
+      app.settings.setCacheCapMB(200);
+      await app.downloadRegion(KEYS_VIEW);
+      await app.publishDate(NEXT_DATE);
+      serveLargeTiles(30 * BYTES_PER_MB);
+      for (const west of [1, 21, 41, 61, 81]) {
+        app.viewCaching.setSettledView({ bounds: [west, 1, west + 1, 2], zoom: 4 });
+        await runPendingWork();
+      }
+      await app.setConnected(false);
+    });
 
-    await app.setConnected(false);
+    it("gives the chart its own date", () => {
+      expect(app.tileCache.findCachedDate("vis", KEYS_VIEW)).toBe("2027-01-08");
+    });
 
-    const { sample } = await app.cachedPoints.readCachedPoint(ALLIGATOR_REEF);
-    expect(app.tileCache.findCachedDate("vis", KEYS_VIEW)).toBe("2027-01-08");
-    expect(await app.loadTile(createKey())).toMatchObject({ status: "loaded", zoom: 4 });
-    expect(sample).toMatchObject({ visM: 12, depthM: 32, date: "2027-01-08" });
+    it("is drawn at full resolution", async () => {
+      expect(await app.loadTile(REEF_KEY)).toMatchObject({ status: "loaded", zoom: 4 });
+    });
+
+    it("answers a readout", async () => {
+      const { sample } = await app.cachedPoints.readCachedPoint(ALLIGATOR_REEF);
+
+      expect(sample).toMatchObject({ visM: 12, depthM: 32, date: "2027-01-08" });
+    });
   });
 
   it.each([
@@ -120,7 +131,7 @@ describe("a downloaded region", () => {
     expect(response).toMatchObject({ status: "loaded", zoom: expectedZoom });
   });
 
-  it("does not lend its low zooms to a distant tile", async () => {
+  it("does not substitute its low zooms for a distant tile", async () => {
     await app.downloadRegion(KEYS_VIEW);
     await app.setConnected(false);
 

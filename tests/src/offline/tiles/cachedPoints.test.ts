@@ -46,12 +46,20 @@ describe("after a settled view", () => {
     expect((await readPoint()).sample.visM).toBe(12);
   });
 
-  it("hides premium values after expiry and keeps their tiles", async () => {
+  it("hides premium values after expiry", async () => {
     await settleView();
 
     app.premium.state.isPremium = false;
 
     expect((await readPoint()).sample).toMatchObject({ visM: 12, sstC: null });
+  });
+
+  it("keeps premium tiles on disk after expiry", async () => {
+    await settleView();
+
+    app.premium.state.isPremium = false;
+    await runPendingWork();
+
     expect(app.files.has("sst/2027-01-08/4/8/5")).toBe(true);
   });
 

@@ -173,16 +173,19 @@ describe("with a faulty disk", () => {
   });
 });
 
-it("caches nothing behind a captive portal and keeps the layer list", async () => {
-  const data = new TextEncoder().encode("<html>Sign in</html>").buffer;
-  overrideResponse(app.server, "/", {
-    status: 200,
-    headers: { "content-type": "text/html" },
-    data,
+describe("behind a captive portal", () => {
+  beforeEach(async () => {
+    const data = new TextEncoder().encode("<html>Sign in</html>").buffer;
+    const headers = { "content-type": "text/html" };
+    overrideResponse(app.server, "/", { status: 200, headers, data });
+    await app.loadTile(REEF_KEY);
   });
 
-  await app.loadTile(REEF_KEY);
+  it("caches nothing", () => {
+    expect(app.files.size).toBe(0);
+  });
 
-  expect(app.files.size).toBe(0);
-  expect(app.catalog.state.layers).toHaveLength(6);
+  it("keeps the layer list", () => {
+    expect(app.catalog.state.layers).toHaveLength(6);
+  });
 });
