@@ -3,9 +3,9 @@ import { registerRootComponent, reloadAppAsync } from "expo";
 import { use, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { App } from "@/App";
-import { deleteStoredData } from "./panel/deleteStoredData";
 import { BrowserDialogHost } from "./browser/BrowserDialogHost";
 import { createDevServices } from "./devServices";
+import { deleteStoredData } from "./panel/deleteStoredData";
 import { DevPanel } from "./panel/DevPanel";
 
 const isBrowser = Platform.OS === "web";

@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import { formatShortDate } from "@/i18n/dates";
 import {
   formatChlorophyll,
   formatLength,
@@ -9,7 +10,6 @@ import {
   markApproximate,
   type Quantity,
 } from "@/i18n/quantities";
-import { formatShortDate } from "@/i18n/dates";
 import type { UnitSystem } from "@/i18n/units";
 import { canUseLayer } from "@/premium/accessRules";
 import type { PointSample } from "@core/apiSchemas";

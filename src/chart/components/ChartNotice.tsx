@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { MAX_PANEL_WIDTH } from "@/chart/chartLayout";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Icon } from "@/ui/Icon";
@@ -9,7 +10,6 @@ import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useAnnouncement } from "@/ui/useAnnouncement";
-import { MAX_PANEL_WIDTH } from "../chartLayout";
 
 const NOTICE_ICONS = {
   requesting: "locate",

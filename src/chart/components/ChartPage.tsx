@@ -3,11 +3,11 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
+import { usePageState } from "@/chart/hooks/usePageState";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING, useTheme } from "@/ui/theme";
-import { usePageState } from "../hooks/usePageState";
 
 /** A page whose script never starts cannot report its own failure. */
 const LOAD_TIMEOUT_MS = 30_000;

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import type { SharedValue } from "react-native-reanimated";
+import { useMaxSheetHeight } from "@/chart/hooks/useMaxSheetHeight";
 import { Sheet } from "@/ui/Sheet";
-import { useMaxSheetHeight } from "../hooks/useMaxSheetHeight";
 
 /** The lower detent shows the title and the first card. The sheet adds its content height above it. */
 const SNAP_POINTS = [230];

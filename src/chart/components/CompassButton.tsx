@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 import { subscribe } from "valtio";
+import { CONTROL_SIZE } from "@/chart/chartLayout";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { wrapToModulus } from "@core/numbers";
-import { CONTROL_SIZE } from "../chartLayout";
 
 /** The interval between the page's reports during a gesture. */
 const ROTATION_DURATION_MS = 100;

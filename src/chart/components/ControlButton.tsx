@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
+import { CONTROL_SIZE } from "@/chart/chartLayout";
 import { Touchable, type TouchableProps } from "@/ui/Touchable";
-import { CONTROL_SIZE } from "../chartLayout";
 
 /** One button of a glass control group. `label` is its accessibility label. */
 export function ControlButton({ label, ...props }: TouchableProps & { label: string }) {

@@ -7,8 +7,8 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CONTROL_SIZE, MIN_VISIBLE_CHART_HEIGHT } from "@/chart/chartLayout";
 import { SPACING } from "@/ui/theme";
-import { CONTROL_SIZE, MIN_VISIBLE_CHART_HEIGHT } from "../chartLayout";
 
 const COLUMN_HEIGHT = 4 * CONTROL_SIZE + 3 * SPACING.md;
 

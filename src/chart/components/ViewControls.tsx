@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
+import { useCameraCondition } from "@/chart/hooks/useCameraCondition";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, RADII, SPACING, useTheme } from "@/ui/theme";
-import { useCameraCondition } from "../hooks/useCameraCondition";
 import { CompassButton } from "./CompassButton";
 import { ControlButton } from "./ControlButton";
 

@@ -1,9 +1,9 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
+import { loadBundledFile } from "@/chart/bundledFile";
+import type { ChartHostProps } from "@/chart/chartHost";
 import chartPageAsset from "@assets/generated/chart-page.html";
-import { loadBundledFile } from "../bundledFile";
-import type { ChartHostProps } from "../chartHost";
 
 /** Gives the page an origin for its blob workers. RFC 2606 reserves `.invalid`: it never resolves. */
 const PAGE_URL = "https://chart.photic.invalid/";

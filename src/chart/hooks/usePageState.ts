@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 import { useSnapshot } from "valtio";
 import { useIsOffline } from "@/api/useIsOffline";
+import { buildPageLayers } from "@/chart/pageLayers";
 import { MAX_OPACITY_PERCENT } from "@/layers/layerSelection";
 import { useStores } from "@/services/storesContext";
 import { useUnits } from "@/settings/hooks/useUnits";
 import { useTheme } from "@/ui/theme";
 import type { AppMessage, ChartLayers, ChartMarkers, ChartTheme } from "@core/chartMessages";
-import { buildPageLayers } from "../pageLayers";
 import { useChartMotion } from "./useChartMotion";
 
 /** Posts `message` when its content changes, and again after every load of the page. */

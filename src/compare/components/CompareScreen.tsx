@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { MIN_COMPARED_SITE_COUNT } from "@/compare/comparison";
+import { useSiteChoice } from "@/compare/hooks/useSiteChoice";
 import { canCompareSites } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
@@ -7,8 +9,6 @@ import { useSites } from "@/sites/hooks/useSites";
 import { Button } from "@/ui/Button";
 import { ScrollScreen } from "@/ui/Screen";
 import { StatusMessage } from "@/ui/StatusMessage";
-import { MIN_COMPARED_SITE_COUNT } from "../comparison";
-import { useSiteChoice } from "../hooks/useSiteChoice";
 import { Comparison } from "./Comparison";
 import { SiteChooser } from "./SiteChooser";
 

@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { findSitesSharingCell } from "@/compare/comparison";
+import { useComparedSites } from "@/compare/hooks/useComparedSites";
 import type { Site } from "@/sites/siteSchema";
 import { IconButton } from "@/ui/IconButton";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ScrollScreen } from "@/ui/Screen";
 import { SegmentedControl } from "@/ui/SegmentedControl";
-import { findSitesSharingCell } from "../comparison";
-import { useComparedSites } from "../hooks/useComparedSites";
 import type { Period } from "./ComparisonGraph";
 import { SeasonComparison } from "./SeasonComparison";
 import { TrendComparison } from "./TrendComparison";

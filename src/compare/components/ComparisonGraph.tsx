@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
+import type { ComparedSite } from "@/compare/hooks/useComparedSites";
 import { formatVisibility } from "@/i18n/quantities";
 import { useUnits } from "@/settings/hooks/useUnits";
 import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
@@ -11,7 +12,6 @@ import { describeVisibility } from "@/sites/siteText";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import type { ComparedSite } from "../hooks/useComparedSites";
 
 /** Fractions of the window's height, so that the table below stays in view on a small phone. */
 const HEIGHT_FRACTIONS = { trend: 0.29, seasons: 0.2 };

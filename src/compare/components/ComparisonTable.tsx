@@ -2,11 +2,11 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
+import type { ComparedSite } from "@/compare/hooks/useComparedSites";
 import { GraphMarker } from "@/sites/components/graphs/GraphMarker";
 import { ListGroup } from "@/ui/ListGroup";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import type { ComparedSite } from "../hooks/useComparedSites";
 
 const MARKER_BOX_SIZE = 20;
 

@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ComparedSite } from "@/compare/hooks/useComparedSites";
+import { useTableColumns } from "@/compare/hooks/useTableColumns";
 import { formatMonth } from "@/i18n/dates";
 import { MonthAxis } from "@/sites/components/graphs/IndexAxes";
 import { HistoryPlaceholder } from "@/sites/components/HistoryPlaceholder";
@@ -11,8 +13,6 @@ import { describeClearestMonths } from "@/sites/siteText";
 import { Card } from "@/ui/Card";
 import { Footnote } from "@/ui/Footnote";
 import { MONTH_COUNT } from "@core/apiSchemas";
-import type { ComparedSite } from "../hooks/useComparedSites";
-import { useTableColumns } from "../hooks/useTableColumns";
 import { ComparisonGraph } from "./ComparisonGraph";
 import { ComparisonTable } from "./ComparisonTable";
 import { MonthPicker } from "./MonthPicker";

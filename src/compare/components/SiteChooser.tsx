@@ -2,6 +2,8 @@ import { xor } from "es-toolkit";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { MAX_COMPARED_SITE_COUNT, MIN_COMPARED_SITE_COUNT } from "@/compare/comparison";
+import { useSiteChoice } from "@/compare/hooks/useSiteChoice";
 import { formatPosition } from "@/i18n/coordinates";
 import { SearchField } from "@/sites/components/SearchField";
 import { VirtualSiteList } from "@/sites/components/VirtualSiteList";
@@ -14,8 +16,6 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { SPACING, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import { MAX_COMPARED_SITE_COUNT, MIN_COMPARED_SITE_COUNT } from "../comparison";
-import { useSiteChoice } from "../hooks/useSiteChoice";
 
 const CHOICE_LIMITS = { minCount: MIN_COMPARED_SITE_COUNT, maxCount: MAX_COMPARED_SITE_COUNT };
 

@@ -1,6 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useIsOffline } from "@/api/useIsOffline";
+import { alignHistory, findLastDate } from "@/compare/comparison";
+import type { ComparedSite } from "@/compare/hooks/useComparedSites";
+import { useTableColumns } from "@/compare/hooks/useTableColumns";
 import { formatShortDate, formatWeekdayDate } from "@/i18n/dates";
 import { DayAxis } from "@/sites/components/graphs/IndexAxes";
 import { HistoryPlaceholder } from "@/sites/components/HistoryPlaceholder";
@@ -13,9 +16,6 @@ import { Card } from "@/ui/Card";
 import { Footnote } from "@/ui/Footnote";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
-import { alignHistory, findLastDate } from "../comparison";
-import type { ComparedSite } from "../hooks/useComparedSites";
-import { useTableColumns } from "../hooks/useTableColumns";
 import { ComparisonGraph } from "./ComparisonGraph";
 import { ComparisonTable } from "./ComparisonTable";
 

@@ -1,7 +1,7 @@
 import { useSnapshot } from "valtio";
+import { selectComparedSites } from "@/compare/comparison";
 import { useStores } from "@/services/storesContext";
 import { useSites } from "@/sites/hooks/useSites";
-import { selectComparedSites } from "../comparison";
 
 export function useSiteChoice() {
   const { sitePreferences } = useStores();

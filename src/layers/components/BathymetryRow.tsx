@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Switch, View } from "react-native";
 import { useSnapshot } from "valtio";
+import { useLayer } from "@/layers/hooks/useLayer";
 import { useStores } from "@/services/storesContext";
 import { SPACING, useTheme } from "@/ui/theme";
-import { useLayer } from "../hooks/useLayer";
 import { LayerSummary } from "./LayerSummary";
 import { Legend } from "./Legend";
 import { OpacityControl } from "./OpacityControl";

@@ -2,14 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSnapshot } from "valtio";
+import { useLayer } from "@/layers/hooks/useLayer";
+import { useScrubGesture } from "@/layers/hooks/useScrubGesture";
+import { findNearestAvailableDay, listScrubberDays, type ScrubberDay } from "@/layers/layerDates";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { useStores } from "@/services/storesContext";
 import { playHapticTick } from "@/ui/haptics";
 import { MIN_TOUCH_SIZE } from "@/ui/theme";
-import { useLayer } from "../hooks/useLayer";
-import { useScrubGesture } from "../hooks/useScrubGesture";
-import { findNearestAvailableDay, listScrubberDays, type ScrubberDay } from "../layerDates";
 import { ScrubberDayButton } from "./ScrubberDayButton";
 
 export function DateScrubber({ width }: { width: number }) {

@@ -2,10 +2,10 @@ import { Image } from "expo-image";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { LAYER_THUMBNAILS } from "@/layers/layerThumbnails";
 import { Text } from "@/ui/Text";
 import { RADII, SPACING } from "@/ui/theme";
 import type { LayerId } from "@core/layers";
-import { LAYER_THUMBNAILS } from "../layerThumbnails";
 
 /** With larger text, the name needs the width of the thumbnail. */
 const MAX_THUMBNAIL_FONT_SCALE = 1.6;

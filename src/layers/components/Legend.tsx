@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getLegendScale } from "@/layers/legends";
 import { useUnits } from "@/settings/hooks/useUnits";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING, TEXT_STYLES } from "@/ui/theme";
 import type { ValueRange } from "@core/colorRamps";
 import type { LayerId } from "@core/layers";
-import { getLegendScale } from "../legends";
 import { RampImage } from "./RampImage";
 
 /** A label this close to an end of the ramp is aligned to it, because it would overhang if centred. */

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { MAX_PANEL_WIDTH } from "@/chart/chartLayout";
 import { formatWeekdayDate } from "@/i18n/dates";
+import { useLayer } from "@/layers/hooks/useLayer";
 import { useStores } from "@/services/storesContext";
 import { Chip } from "@/ui/Chip";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/ui/theme";
-import { useLayer } from "../hooks/useLayer";
 import { DateScrubber } from "./DateScrubber";
 import { Legend } from "./Legend";
 

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
+import { MAX_OPACITY_PERCENT } from "@/layers/layerSelection";
 import { useStores } from "@/services/storesContext";
 import { Slider } from "@/ui/Slider";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING } from "@/ui/theme";
 import type { LayerId } from "@core/layers";
-import { MAX_OPACITY_PERCENT } from "../layerSelection";
 
 const ACCESSIBILITY_STEP_PERCENT = 10;
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSnapshot } from "valtio";
 import { formatShortDate } from "@/i18n/dates";
+import { useLayer } from "@/layers/hooks/useLayer";
 import { canUseLayer } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
@@ -10,7 +11,6 @@ import { useStores } from "@/services/storesContext";
 import { Icon } from "@/ui/Icon";
 import { Touchable } from "@/ui/Touchable";
 import type { DatedLayerId } from "@core/layers";
-import { useLayer } from "../hooks/useLayer";
 import { LayerSummary } from "./LayerSummary";
 import { OpacityControl } from "./OpacityControl";
 

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatDayOfMonth, formatWeekday, formatWeekdayDate } from "@/i18n/dates";
+import type { ScrubberDay } from "@/layers/layerDates";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { RADII, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import type { ScrubberDay } from "../layerDates";
 
 /** A lock and two digits must fit a day's fixed width. */
 const MAX_DAY_FONT_SCALE = 1.2;

@@ -1,6 +1,6 @@
 import type { LimitFunction } from "p-limit";
+import type { FileStore } from "@/offline/fileStore";
 import { formatTilePath, tileKeySchema, type TileKey } from "@core/tileKey";
-import type { FileStore } from "../fileStore";
 import { createBatchYielder } from "./fileBatches";
 import type { TileIndex } from "./tileIndex";
 

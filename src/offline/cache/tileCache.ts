@@ -1,13 +1,13 @@
 import { throttle } from "es-toolkit";
 import { proxy } from "valtio";
+import type { FileStore } from "@/offline/fileStore";
+import type { TileKeyRange, Viewport } from "@/offline/tileRanges";
 import type { BaseStores } from "@/services/baseStores";
 import type { DataDate } from "@core/dataDates";
 import type { BoundingBox } from "@core/geography";
 import type { LayerId } from "@core/layers";
 import { BYTES_PER_MB } from "@core/numbers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import type { FileStore } from "../fileStore";
-import type { TileKeyRange, Viewport } from "../tileRanges";
 import { createTileFiles } from "./tileFiles";
 import { createTileIndex } from "./tileIndex";
 import { findBestCoveringDate, listDrawableKeys } from "./viewCoverage";

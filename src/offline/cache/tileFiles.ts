@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
+import type { FileStore, StoredFile } from "@/offline/fileStore";
 import { logger } from "@/services/logger";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import type { FileStore, StoredFile } from "../fileStore";
 import type { CachedTile } from "./cachedTile";
 import { createBatchYielder } from "./fileBatches";
 import { reconcileIndex } from "./reconciliation";

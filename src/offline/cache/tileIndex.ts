@@ -1,9 +1,9 @@
 import { mapValues } from "es-toolkit";
+import { createRangeMatcher, type TileKeyRange } from "@/offline/tileRanges";
 import type { RecordStorage } from "@/storage/recordStorage";
 import type { DataDate } from "@core/dataDates";
 import { LAYER_DEFINITIONS, type LayerId } from "@core/layers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import { createRangeMatcher, type TileKeyRange } from "../tileRanges";
 import type { CachedTile } from "./cachedTile";
 import { createEvictionOrder } from "./evictionOrder";
 import { createIndexShards } from "./indexShards";

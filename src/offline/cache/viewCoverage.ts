@@ -1,9 +1,9 @@
 import { orderBy, sumBy } from "es-toolkit";
+import { isTileInBox, listViewKeys, type TileSet, type Viewport } from "@/offline/tileRanges";
 import type { DataDate } from "@core/dataDates";
 import { getLongitudeSpan, type BoundingBox } from "@core/geography";
 import { getAncestorTile } from "@core/tileCoordinates";
 import { formatTilePath, getTileBounds, type TileKey } from "@core/tileKey";
-import { isTileInBox, listViewKeys, type TileSet, type Viewport } from "../tileRanges";
 import type { TileIndex } from "./tileIndex";
 
 interface CacheContent {

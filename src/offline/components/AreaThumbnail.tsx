@@ -2,13 +2,13 @@ import { Image } from "expo-image";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { buildLandPath, LAND_PATH_SIZE } from "@/offline/thumbnails/landPath";
+import { getThumbnailFrame } from "@/offline/thumbnails/thumbnailFrame";
+import { buildWaterImageUri } from "@/offline/thumbnails/waterImage";
 import { logger } from "@/services/logger";
 import { useStores } from "@/services/storesContext";
 import { RADII, useTheme } from "@/ui/theme";
 import type { BoundingBox } from "@core/geography";
-import { buildLandPath, LAND_PATH_SIZE } from "../thumbnails/landPath";
-import { getThumbnailFrame } from "../thumbnails/thumbnailFrame";
-import { buildWaterImageUri } from "../thumbnails/waterImage";
 
 interface AreaThumbnailProps {
   bounds: BoundingBox;

@@ -2,12 +2,12 @@ import { capitalize } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatByteSize } from "@/i18n/quantities";
+import { formatRegionDate } from "@/offline/regions/regionStatus";
+import type { RegionPlan } from "@/offline/regions/regionStore";
 import { Card } from "@/ui/Card";
 import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import { formatRegionDate } from "../regions/regionStatus";
-import type { RegionPlan } from "../regions/regionStore";
 import { AreaThumbnail } from "./AreaThumbnail";
 
 export function DownloadEstimate({ plan }: { plan: RegionPlan }) {

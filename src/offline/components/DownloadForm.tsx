@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useIsOffline } from "@/api/useIsOffline";
+import { suggestRegionName } from "@/offline/areaNames";
+import type { RegionPlan } from "@/offline/regions/regionStore";
 import { useStores } from "@/services/storesContext";
 import { useSites } from "@/sites/hooks/useSites";
 import { playHapticTick } from "@/ui/haptics";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { Skeleton } from "@/ui/Skeleton";
-import { suggestRegionName } from "../areaNames";
-import type { RegionPlan } from "../regions/regionStore";
 import { DownloadEstimate } from "./DownloadEstimate";
 import { DownloadRefusalMessage } from "./DownloadRefusalMessage";
 import { RegionNameForm } from "./RegionNameForm";

@@ -1,12 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { describeByteSize } from "@/i18n/quantities";
+import {
+  MAX_REGION_BYTES,
+  type RegionPlan,
+  type DownloadRefusal,
+} from "@/offline/regions/regionStore";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import type { IconName } from "@/ui/iconSymbols";
 import { ListGroup } from "@/ui/ListGroup";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { getLongitudeSpan, normalizeBoundingBox, type BoundingBox } from "@core/geography";
-import { MAX_REGION_BYTES, type RegionPlan, type DownloadRefusal } from "../regions/regionStore";
 import { CacheCapControl } from "./CacheCapControl";
 
 const REFUSAL_ICONS: Record<DownloadRefusal, IconName> = {

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useRegionPlan } from "@/offline/hooks/useRegionPlan";
+import { useRegions } from "@/offline/hooks/useRegions";
 import { Button } from "@/ui/Button";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { ListGroup } from "@/ui/ListGroup";
 import { ModalSheet } from "@/ui/Sheet";
-import { useRegions } from "../hooks/useRegions";
 import { DownloadForm } from "./DownloadForm";
 import { RegionRow } from "./RegionRow";
 

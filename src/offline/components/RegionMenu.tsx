@@ -1,12 +1,12 @@
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
+import { useAreaActions } from "@/offline/hooks/useAreaActions";
+import { useRegionDownloads } from "@/offline/hooks/useRegionDownloads";
+import type { ListedRegion } from "@/offline/hooks/useRegions";
+import { isRegionBusy } from "@/offline/regions/offlineRegion";
+import { formatRegionStatus } from "@/offline/regions/regionStatus";
 import { useStores } from "@/services/storesContext";
 import { ActionMenu, type MenuAction } from "@/ui/ActionMenu";
-import { useAreaActions } from "../hooks/useAreaActions";
-import { useRegionDownloads } from "../hooks/useRegionDownloads";
-import type { ListedRegion } from "../hooks/useRegions";
-import { isRegionBusy } from "../regions/offlineRegion";
-import { formatRegionStatus } from "../regions/regionStatus";
 
 interface RegionMenuProps {
   region: ListedRegion;

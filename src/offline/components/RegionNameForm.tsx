@@ -1,10 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { MAX_REGION_NAME_LENGTH } from "@/offline/regions/offlineRegion";
 import { Button } from "@/ui/Button";
 import type { IconName } from "@/ui/iconSymbols";
 import { TextField } from "@/ui/TextField";
-import { MAX_REGION_NAME_LENGTH } from "../regions/offlineRegion";
 
 interface RegionNameFormProps {
   /** Shown until the user edits the field. */

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { useRegionDownloads } from "@/offline/hooks/useRegionDownloads";
+import { useRegions } from "@/offline/hooks/useRegions";
 import { Button } from "@/ui/Button";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
-import { useRegionDownloads } from "../hooks/useRegionDownloads";
-import { useRegions } from "../hooks/useRegions";
 import { RegionRow } from "./RegionRow";
 import { SectionHeader } from "./SectionHeader";
 

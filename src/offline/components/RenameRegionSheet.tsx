@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
+import type { OfflineRegion } from "@/offline/regions/offlineRegion";
 import { useStores } from "@/services/storesContext";
 import { playHapticTick } from "@/ui/haptics";
 import { ModalSheet } from "@/ui/Sheet";
-import type { OfflineRegion } from "../regions/offlineRegion";
 import { RegionNameForm } from "./RegionNameForm";
 
 export function RenameRegionSheet({ region, onClose }: { region: OfflineRegion; onClose(): void }) {

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatShortDate, getLocalDate } from "@/i18n/dates";
 import { describeByteSize } from "@/i18n/quantities";
+import { formatAreaName } from "@/offline/areaNames";
+import { useAreaActions } from "@/offline/hooks/useAreaActions";
+import type { ViewedArea } from "@/offline/viewedAreas";
 import { useStores } from "@/services/storesContext";
 import { useSites } from "@/sites/hooks/useSites";
 import { ActionMenu } from "@/ui/ActionMenu";
 import type { BoundingBox } from "@core/geography";
-import { formatAreaName } from "../areaNames";
-import { useAreaActions } from "../hooks/useAreaActions";
-import type { ViewedArea } from "../viewedAreas";
 import { AreaRow } from "./AreaRow";
 
 /** The Atlantic stands for the zoomed-out tiles, which may lie anywhere. */

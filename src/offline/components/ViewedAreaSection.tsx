@@ -2,11 +2,11 @@ import { sumBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { describeByteSize } from "@/i18n/quantities";
+import { useViewedAreas } from "@/offline/hooks/useViewedAreas";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
-import { useViewedAreas } from "../hooks/useViewedAreas";
 import { SectionHeader } from "./SectionHeader";
 import { ViewedAreaRow } from "./ViewedAreaRow";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { describeByteSize } from "@/i18n/quantities";
+import { MAX_REGION_BYTES, type DownloadRefusal } from "@/offline/regions/regionStore";
 import { useStores } from "@/services/storesContext";
-import { MAX_REGION_BYTES, type DownloadRefusal } from "../regions/regionStore";
 
 /** Queues updates and retries, and tells the user when one is refused. */
 export function useRegionDownloads() {

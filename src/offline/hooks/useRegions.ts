@@ -1,10 +1,10 @@
 import { useSnapshot } from "valtio";
 import { useIsOffline } from "@/api/useIsOffline";
+import type { OfflineRegion } from "@/offline/regions/offlineRegion";
+import { getRegionStatus, type RegionStatus } from "@/offline/regions/regionStatus";
+import { listEntitledTileSets } from "@/offline/tileSets";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { useStores } from "@/services/storesContext";
-import type { OfflineRegion } from "../regions/offlineRegion";
-import { getRegionStatus, type RegionStatus } from "../regions/regionStatus";
-import { listEntitledTileSets } from "../tileSets";
 
 export interface ListedRegion extends OfflineRegion {
   status: RegionStatus;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { subscribe } from "valtio";
+import { listViewedAreas, type ViewedArea } from "@/offline/viewedAreas";
 import { useStores } from "@/services/storesContext";
-import { listViewedAreas, type ViewedArea } from "../viewedAreas";
 
 /** Grouping visits every viewed tile, so it repeats only when their total size changes. */
 export function useViewedAreas(): ViewedArea[] {

@@ -1,9 +1,9 @@
 import { proxy, subscribe } from "valtio";
+import type { TileCache } from "@/offline/cache/tileCache";
+import type { TileSet } from "@/offline/tileRanges";
+import type { TileFetcher } from "@/offline/tiles/tileFetcher";
+import type { TileLoader } from "@/offline/tiles/tileLoader";
 import type { BaseStores } from "@/services/baseStores";
-import type { TileCache } from "../cache/tileCache";
-import type { TileSet } from "../tileRanges";
-import type { TileFetcher } from "../tiles/tileFetcher";
-import type { TileLoader } from "../tiles/tileLoader";
 import type { OfflineRegion, RegionList } from "./offlineRegion";
 import { deleteUnpinnedTiles, getStoredState, measureRegion, pinRegions } from "./regionStorage";
 import { listRegionKeys } from "./regionTiles";

@@ -1,9 +1,9 @@
 import { z } from "zod";
+import type { TileSet } from "@/offline/tileRanges";
 import type { RecordDefinition } from "@/storage/recordStorage";
 import type { DataDate } from "@core/dataDates";
 import { boundingBoxSchema } from "@core/geography";
 import { tileKeySchema } from "@core/tileKey";
-import type { TileSet } from "../tileRanges";
 
 export const MAX_REGION_NAME_LENGTH = 60;
 

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { formatShortDate } from "@/i18n/dates";
 import { describeByteSize } from "@/i18n/quantities";
-import type { TileSet } from "../tileRanges";
+import type { TileSet } from "@/offline/tileRanges";
 import { getRegionDate, isRegionOutdated, type OfflineRegion } from "./offlineRegion";
 
 const ERROR_STATUSES = ["partial", "failed", "storageFull", "updateFailed"] as const;

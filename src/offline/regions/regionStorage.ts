@@ -1,8 +1,8 @@
 // Compares regions with the content and the cap of the tile cache.
 import { isEqual, sumBy, uniqWith } from "es-toolkit";
+import type { TileCache } from "@/offline/cache/tileCache";
+import type { TileSet } from "@/offline/tileRanges";
 import { formatTilePath } from "@core/tileKey";
-import type { TileCache } from "../cache/tileCache";
-import type { TileSet } from "../tileRanges";
 import { isRegionBusy, type OfflineRegion } from "./offlineRegion";
 import {
   ESTIMATED_TILE_BYTES,

@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import { proxy } from "valtio";
 import { subscribeKey } from "valtio/utils";
+import type { TileSet, Viewport } from "@/offline/tileRanges";
+import { listEntitledTileSets } from "@/offline/tileSets";
 import type { BaseStores } from "@/services/baseStores";
 import { BYTES_PER_MB } from "@core/numbers";
-import type { TileSet, Viewport } from "../tileRanges";
-import { listEntitledTileSets } from "../tileSets";
 import { createDownloadQueue, type DownloadQueueDependencies } from "./downloadQueue";
 import { getRegionDate, isRegionBusy, type OfflineRegion } from "./offlineRegion";
 import {

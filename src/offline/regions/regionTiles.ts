@@ -1,18 +1,18 @@
 // Which tiles a region holds, and how large they are expected to be.
 import { range, sumBy } from "es-toolkit";
 import { METRES_PER_KILOMETRE } from "@/i18n/units";
-import { expandBoundingBox } from "@core/geography";
-import type { LayerId } from "@core/layers";
-import { SEARCH_RADIUS_M } from "@core/nearbySearch";
-import { countTilesInRange } from "@core/tileCoordinates";
-import { getTileZoom, type TileKey } from "@core/tileKey";
 import {
   getKeyRange,
   listRangeKeys,
   type TileKeyRange,
   type TileSet,
   type Viewport,
-} from "../tileRanges";
+} from "@/offline/tileRanges";
+import { expandBoundingBox } from "@core/geography";
+import type { LayerId } from "@core/layers";
+import { SEARCH_RADIUS_M } from "@core/nearbySearch";
+import { countTilesInRange } from "@core/tileCoordinates";
+import { getTileZoom, type TileKey } from "@core/tileKey";
 import type { OfflineRegion } from "./offlineRegion";
 
 const EXTRA_ZOOM_COUNT = 3;

@@ -1,9 +1,9 @@
 import { sortBy, sumBy } from "es-toolkit";
 import pLimit from "p-limit";
+import type { TileCache } from "@/offline/cache/tileCache";
+import type { TileFetcher } from "@/offline/tiles/tileFetcher";
 import type { LayerId } from "@core/layers";
 import type { TileKey } from "@core/tileKey";
-import type { TileCache } from "../cache/tileCache";
-import type { TileFetcher } from "../tiles/tileFetcher";
 import { ESTIMATED_TILE_BYTES } from "./regionTiles";
 
 /** One below the fetcher's limit, so that a download never occupies every connection. */

@@ -1,4 +1,7 @@
 import type { LayerCatalog } from "@/layers/layerCatalog";
+import type { TileCache } from "@/offline/cache/tileCache";
+import { listViewKeys } from "@/offline/tileRanges";
+import type { ValueTiles } from "@/offline/tiles/valueTiles";
 import { getRampColor, parseHexColor } from "@core/colorRamps";
 import { LAYER_RAMPS } from "@core/layerRamps";
 import { unprojectLatitude, unprojectLongitude } from "@core/mercatorGrid";
@@ -7,9 +10,6 @@ import type { TileCoordinates } from "@core/tileCoordinates";
 import { locateCell } from "@core/valueGrid";
 import type { ValueTile } from "@core/valueTile";
 import { convertSecchiToVisibilityM } from "@core/visibility";
-import type { TileCache } from "../cache/tileCache";
-import { listViewKeys } from "../tileRanges";
-import type { ValueTiles } from "../tiles/valueTiles";
 import { encodeBitmapUri } from "./bitmap";
 import type { ThumbnailFrame } from "./thumbnailFrame";
 

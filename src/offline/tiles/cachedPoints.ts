@@ -1,4 +1,5 @@
 import { orderBy, range } from "es-toolkit";
+import type { TileCache } from "@/offline/cache/tileCache";
 import { canUseLayer } from "@/premium/accessRules";
 import type { BaseStores } from "@/services/baseStores";
 import type { PointSample } from "@core/apiSchemas";
@@ -9,7 +10,6 @@ import { buildPointSample, sampleCell, type PointCells } from "@core/pointSample
 import { getTileZoom } from "@core/tileKey";
 import { locateCell } from "@core/valueGrid";
 import { MAX_AGE_DAYS } from "@core/valueTile";
-import type { TileCache } from "../cache/tileCache";
 import type { ValueTileKey, ValueTiles } from "./valueTiles";
 
 export interface CachedPoint {

@@ -1,10 +1,10 @@
 import PQueue from "p-queue";
 import { subscribeKey } from "valtio/utils";
 import type { FetchedTile } from "@/api/tileResponse";
+import type { TileCache } from "@/offline/cache/tileCache";
 import type { BaseStores } from "@/services/baseStores";
 import { SharedRequests } from "@core/sharedRequests";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import type { TileCache } from "../cache/tileCache";
 
 /** Android's OkHttp runs five requests per host, and would queue more without regard to priority. */
 const MAX_CONCURRENT_REQUESTS = 5;

@@ -3,10 +3,10 @@ import { throttle } from "es-toolkit";
 import { LRUCache } from "lru-cache";
 import { proxy, subscribe } from "valtio";
 import { subscribeKey } from "valtio/utils";
+import type { TileCache } from "@/offline/cache/tileCache";
 import type { BaseStores } from "@/services/baseStores";
 import type { TileResponse } from "@core/chartMessages";
 import { formatTilePath, type TileKey } from "@core/tileKey";
-import type { TileCache } from "../cache/tileCache";
 import type { TileFetcher } from "./tileFetcher";
 
 /** Each revision makes the page redraw a layer, so tiles that arrive together share one. */

@@ -1,5 +1,5 @@
+import { createTileCache, type TileCacheDependencies } from "@/offline/cache/tileCache";
 import type { BaseStores } from "@/services/baseStores";
-import { createTileCache, type TileCacheDependencies } from "../cache/tileCache";
 import { createCachedPoints } from "./cachedPoints";
 import { createTileFetcher } from "./tileFetcher";
 import { createTileLoader } from "./tileLoader";

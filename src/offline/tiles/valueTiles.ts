@@ -1,10 +1,10 @@
 import { attempt } from "es-toolkit";
 import { LRUCache } from "lru-cache";
+import type { TileCache } from "@/offline/cache/tileCache";
 import type { ValueLayerId } from "@core/layers";
 import { formatTilePath, type TileKey } from "@core/tileKey";
 import { VALUE_ENCODINGS } from "@core/valueEncoding";
 import { decodeValueTile, type ValueTile } from "@core/valueTile";
-import type { TileCache } from "../cache/tileCache";
 import type { TileFetcher } from "./tileFetcher";
 import type { TileLoader } from "./tileLoader";
 

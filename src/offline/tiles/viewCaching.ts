@@ -1,11 +1,11 @@
 import { subscribe } from "valtio";
 import { subscribeKey } from "valtio/utils";
+import type { TileCache } from "@/offline/cache/tileCache";
+import { listViewKeys, type Viewport } from "@/offline/tileRanges";
+import { listEntitledTileSets } from "@/offline/tileSets";
 import type { BaseStores } from "@/services/baseStores";
 import type { DataDate } from "@core/dataDates";
 import type { TileKey } from "@core/tileKey";
-import type { TileCache } from "../cache/tileCache";
-import { listViewKeys, type Viewport } from "../tileRanges";
-import { listEntitledTileSets } from "../tileSets";
 import type { TileFetcher } from "./tileFetcher";
 import type { TileLoader } from "./tileLoader";
 

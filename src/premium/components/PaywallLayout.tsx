@@ -4,9 +4,9 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePaywallDensity } from "@/premium/hooks/usePaywallDensity";
 import { IconButton } from "@/ui/IconButton";
 import { FLOATING_SHADOW, SPACING } from "@/ui/theme";
-import { usePaywallDensity } from "../hooks/usePaywallDensity";
 import { FeatureList } from "./FeatureList";
 import { PaywallHero } from "./PaywallHero";
 

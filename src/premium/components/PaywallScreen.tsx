@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useExpiryDate } from "../hooks/useExpiryDate";
-import { useIsPremium } from "../hooks/useIsPremium";
-import { usePlans } from "../hooks/usePlans";
-import { useReturnOnUnlock } from "../hooks/useReturnOnUnlock";
+import { useExpiryDate } from "@/premium/hooks/useExpiryDate";
+import { useIsPremium } from "@/premium/hooks/useIsPremium";
+import { usePlans } from "@/premium/hooks/usePlans";
+import { useReturnOnUnlock } from "@/premium/hooks/useReturnOnUnlock";
 import { OfferStatus } from "./OfferStatus";
 import { PaywallLayout } from "./PaywallLayout";
 import { PlanOffer } from "./PlanOffer";

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { Plan } from "@/premium/billing";
+import { usePurchases } from "@/premium/hooks/usePurchases";
+import { formatPrice } from "@/premium/prices";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import type { Plan } from "../billing";
-import { usePurchases } from "../hooks/usePurchases";
-import { formatPrice } from "../prices";
 import { PlanPicker, PlanPickerSkeleton } from "./PlanPicker";
 import { PurchaseNotice } from "./PurchaseNotice";
 

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { Plan } from "@/premium/billing";
+import { describePlan, formatPrice } from "@/premium/prices";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
 import { SPACING, useTheme } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import type { Plan } from "../billing";
-import { describePlan, formatPrice } from "../prices";
 
 interface PlanPickerProps {
   plans: Plan[];

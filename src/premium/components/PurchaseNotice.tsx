@@ -1,8 +1,8 @@
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
+import type { PurchaseOutcome } from "@/premium/hooks/usePurchases";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { useAnnouncement } from "@/ui/useAnnouncement";
-import type { PurchaseOutcome } from "../hooks/usePurchases";
 
 type NoticeStyle = Omit<ComponentProps<typeof InlineNotice>, "children">;
 

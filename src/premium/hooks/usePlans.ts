@@ -1,8 +1,8 @@
 import { withTimeout } from "es-toolkit";
 import { useEffect, useState } from "react";
+import type { Plan } from "@/premium/billing";
 import { logger } from "@/services/logger";
 import { useStores } from "@/services/storesContext";
-import type { Plan } from "../billing";
 
 const PLANS_TIMEOUT_MS = 15_000;
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { PurchaseCancelledError } from "@/premium/billing";
 import { logger } from "@/services/logger";
 import { useStores } from "@/services/storesContext";
-import { PurchaseCancelledError } from "../billing";
 
 export type PurchaseOutcome =
   | "cancelled"

@@ -2,6 +2,9 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatDistance, formatVisibility, joinQuantity } from "@/i18n/quantities";
+import { getCompassPoint } from "@/readout/compassPoints";
+import { useClearestNearby } from "@/readout/hooks/useClearestNearby";
+import { formatObservationDate } from "@/readout/readoutFields";
 import { useUnits } from "@/settings/hooks/useUnits";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
@@ -10,9 +13,6 @@ import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { PointSample } from "@core/apiSchemas";
 import type { Position } from "@core/geography";
-import { getCompassPoint } from "../compassPoints";
-import { useClearestNearby } from "../hooks/useClearestNearby";
-import { formatObservationDate } from "../readoutFields";
 
 interface ClearestNearbyRowProps {
   sample: PointSample;

@@ -3,15 +3,15 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSnapshot } from "valtio";
 import { MAX_PANEL_WIDTH } from "@/chart/chartLayout";
 import { usePaywall } from "@/premium/hooks/usePaywall";
+import { useCrosshairReadout } from "@/readout/hooks/useCrosshairReadout";
+import { useFieldOptions } from "@/readout/hooks/useFieldOptions";
+import { formatFieldValue, getFieldLabel, getReadoutField } from "@/readout/readoutFields";
 import { useStores } from "@/services/storesContext";
 import { GlassPanel } from "@/ui/GlassPanel";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING, TEXT_STYLES } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import type { DatedLayerId, ValueLayerId } from "@core/layers";
-import { useCrosshairReadout } from "../hooks/useCrosshairReadout";
-import { useFieldOptions } from "../hooks/useFieldOptions";
-import { formatFieldValue, getFieldLabel, getReadoutField } from "../readoutFields";
 import { FieldValue } from "./FieldValue";
 
 const DEFAULT_COLUMNS = ["vis", "sst", "bathy"] as const;

@@ -1,18 +1,18 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { usePaywall } from "@/premium/hooks/usePaywall";
-import { Card } from "@/ui/Card";
-import { Text } from "@/ui/Text";
-import { MAX_FONT_SCALE, SPACING } from "@/ui/theme";
-import { Touchable } from "@/ui/Touchable";
-import type { ValueLayerId } from "@core/layers";
-import { useFieldOptions } from "../hooks/useFieldOptions";
-import type { PointReadout } from "../pointReadout";
+import { useFieldOptions } from "@/readout/hooks/useFieldOptions";
+import type { PointReadout } from "@/readout/pointReadout";
 import {
   formatField,
   formatObservationDate,
   getFieldLabel,
   getReadoutField,
-} from "../readoutFields";
+} from "@/readout/readoutFields";
+import { Card } from "@/ui/Card";
+import { Text } from "@/ui/Text";
+import { MAX_FONT_SCALE, SPACING } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import type { ValueLayerId } from "@core/layers";
 import { FieldValue } from "./FieldValue";
 
 const GRID_LAYER_IDS = ["sst", "bathy", "currents", "chl"] as const;

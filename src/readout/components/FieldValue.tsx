@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
+import { formatFieldValue, type ReadoutField } from "@/readout/readoutFields";
 import { Icon } from "@/ui/Icon";
 import { QuantityText } from "@/ui/QuantityText";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
 import { MAX_FLOATING_FONT_SCALE, SPACING, TEXT_STYLES } from "@/ui/theme";
-import { formatFieldValue, type ReadoutField } from "../readoutFields";
 
 const COMPACT_TEXT_PROPS = {
   numberOfLines: 1,

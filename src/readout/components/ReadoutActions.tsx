@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useFieldOptions } from "@/readout/hooks/useFieldOptions";
+import type { PointReadout } from "@/readout/pointReadout";
+import { formatShareText } from "@/readout/shareText";
 import { useStores } from "@/services/storesContext";
 import { Button } from "@/ui/Button";
 import { SPACING } from "@/ui/theme";
 import type { Position } from "@core/geography";
-import { useFieldOptions } from "../hooks/useFieldOptions";
-import type { PointReadout } from "../pointReadout";
-import { formatShareText } from "../shareText";
 
 interface ReadoutActionsProps {
   position: Position;

@@ -6,12 +6,12 @@ import { ChartSheet, type ChartSheetProps } from "@/chart/components/ChartSheet"
 import { useMaxSheetHeight } from "@/chart/hooks/useMaxSheetHeight";
 import { formatPosition } from "@/i18n/coordinates";
 import { formatDateAge, formatWeekdayDate } from "@/i18n/dates";
+import { usePointReadout } from "@/readout/hooks/usePointReadout";
+import { useVisiblePosition } from "@/readout/hooks/useVisiblePosition";
 import { useStores } from "@/services/storesContext";
 import { SheetTitleBar } from "@/ui/SheetTitleBar";
 import { SPACING } from "@/ui/theme";
 import type { Position } from "@core/geography";
-import { usePointReadout } from "../hooks/usePointReadout";
-import { useVisiblePosition } from "../hooks/useVisiblePosition";
 import { ClearestNearbyRow } from "./ClearestNearbyRow";
 import { FieldGrid } from "./FieldGrid";
 import { ReadoutActions } from "./ReadoutActions";

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { PointReadout } from "@/readout/pointReadout";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { IconHeading } from "@/ui/IconHeading";
@@ -7,7 +8,6 @@ import type { IconName } from "@/ui/iconSymbols";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import type { PointReadout } from "../pointReadout";
 import { VisibilityFigure } from "./VisibilityFigure";
 
 const EMPTY_STATE_ICONS = {

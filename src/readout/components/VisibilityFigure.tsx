@@ -3,6 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { formatShortDate } from "@/i18n/dates";
 import { formatVisibility, markApproximate } from "@/i18n/quantities";
+import type { PointReadout } from "@/readout/pointReadout";
+import { formatField } from "@/readout/readoutFields";
+import {
+  formatReportRange,
+  getVisibilityQuality,
+  isSeabedVisible,
+} from "@/readout/visibilityNotes";
 import { useStores } from "@/services/storesContext";
 import { useUnits } from "@/settings/hooks/useUnits";
 import { InlineNotice } from "@/ui/InlineNotice";
@@ -10,9 +17,6 @@ import { QuantityText } from "@/ui/QuantityText";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { WrappingRow } from "@/ui/WrappingRow";
-import type { PointReadout } from "../pointReadout";
-import { formatField } from "../readoutFields";
-import { formatReportRange, getVisibilityQuality, isSeabedVisible } from "../visibilityNotes";
 import { QualityChip } from "./QualityChip";
 import { VisibilityScale } from "./VisibilityScale";
 

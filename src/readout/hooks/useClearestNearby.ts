@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 import { useIsOffline } from "@/api/useIsOffline";
+import { loadClearestNearby, type ClearestNearby } from "@/readout/clearestNearby";
 import { logger } from "@/services/logger";
 import { useStores } from "@/services/storesContext";
 import type { PointSample } from "@core/apiSchemas";
-import { loadClearestNearby, type ClearestNearby } from "../clearestNearby";
 
 export function useClearestNearby({ lat, lon, visM }: PointSample): ClearestNearby | null {
   const stores = useStores();

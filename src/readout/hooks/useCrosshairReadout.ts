@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { subscribe } from "valtio";
+import { createCachedReadout, type PointReadout } from "@/readout/pointReadout";
 import { useStores } from "@/services/storesContext";
 import type { ValueLayerId } from "@core/layers";
-import { createCachedReadout, type PointReadout } from "../pointReadout";
 
 /** Samples the cached tiles under the crosshair as the chart moves. `layerIds` must be stable. */
 export function useCrosshairReadout(layerIds: readonly ValueLayerId[]): PointReadout | null {

@@ -1,6 +1,6 @@
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
+import type { FieldOptions } from "@/readout/readoutFields";
 import { useUnits } from "@/settings/hooks/useUnits";
-import type { FieldOptions } from "../readoutFields";
 
 export function useFieldOptions(): FieldOptions {
   return { units: useUnits(), isPremium: useIsPremium() };

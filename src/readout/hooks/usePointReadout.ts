@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 import { useIsOffline } from "@/api/useIsOffline";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
+import { loadPointReadout, type PointReadout } from "@/readout/pointReadout";
 import { useStores } from "@/services/storesContext";
 import type { Position } from "@core/geography";
-import { loadPointReadout, type PointReadout } from "../pointReadout";
 
 /** Keeps the previous readout until the next one is read, so that the sheet does not flash. */
 export function usePointReadout(position: Position) {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { t } from "i18next";
 import { useEffect } from "react";
+import { parseLinkPosition } from "@/readout/readoutLink";
 import { useStores } from "@/services/storesContext";
-import { parseLinkPosition } from "../readoutLink";
 
 /** Opens the readout at the position of a shared link. */
 export function useReadoutLink(): void {

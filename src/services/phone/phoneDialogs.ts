@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { Alert } from "react-native";
-import type { Dialogs } from "../services";
+import type { Dialogs } from "@/services/services";
 
 export const phoneDialogs: Dialogs = {
   showNotice({ title, message }) {

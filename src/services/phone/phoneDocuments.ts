@@ -2,7 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import type { Documents, PickedDocument } from "../services";
+import type { Documents, PickedDocument } from "@/services/services";
 
 const TEMPORARY_DIRECTORY_NAME = "documents";
 

@@ -1,8 +1,8 @@
 import * as Location from "expo-location";
 import { Linking } from "react-native";
+import { logger } from "@/services/logger";
+import type { LocationPermission, LocationProvider, Unsubscribe } from "@/services/services";
 import type { Position } from "@core/geography";
-import { logger } from "../logger";
-import type { LocationPermission, LocationProvider, Unsubscribe } from "../services";
 
 /** An older position would place a moving boat in the wrong visibility cell. */
 const MAX_LAST_KNOWN_AGE_MS = 5 * 60_000;

@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
-import type { NetworkMonitor } from "../services";
+import type { NetworkMonitor } from "@/services/services";
 
 export const phoneNetwork: NetworkMonitor = {
   watchConnection(onChange) {

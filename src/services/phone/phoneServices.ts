@@ -2,7 +2,7 @@ import { Share } from "react-native";
 import { createBundledBasemapSource } from "@/chart/bundledBasemapSource";
 import { WebViewChartHost } from "@/chart/components/WebViewChartHost";
 import { createDeviceFileStore } from "@/offline/deviceFileStore";
-import type { PlatformServices } from "../services";
+import type { PlatformServices } from "@/services/services";
 import { phoneDialogs } from "./phoneDialogs";
 import { phoneDocuments } from "./phoneDocuments";
 import { phoneLocation } from "./phoneLocation";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { CREDITS } from "@/settings/credits";
 import { ScrollScreen } from "@/ui/Screen";
-import { CREDITS } from "../credits";
 import { ProviderCredit } from "./ProviderCredit";
 
 export function DataSourcesScreen() {

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
 import { useStores } from "@/services/storesContext";
+import type { Credit, CreditLink } from "@/settings/credits";
 import { Icon } from "@/ui/Icon";
 import { IconHeading } from "@/ui/IconHeading";
 import { ListGroup } from "@/ui/ListGroup";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
-import type { Credit, CreditLink } from "../credits";
 
 const URL_PREFIX_PATTERN = /^https:\/\/(www\.)?/;
 

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
+import { useSites } from "@/sites/hooks/useSites";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES, useTheme } from "@/ui/theme";
-import { useSites } from "../hooks/useSites";
 
 /** A shorter list is quicker to scan than to search. */
 const MIN_SEARCHABLE_SITE_COUNT = 12;

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+import type { Site } from "@/sites/siteSchema";
 import { Divider } from "@/ui/Divider";
 import { SCREEN_SCROLL_PROPS } from "@/ui/Screen";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { RADII, SPACING, useTheme } from "@/ui/theme";
-import type { Site } from "../siteSchema";
 
 /** In screen heights. */
 const RENDERED_WINDOW_SIZE = 7;

@@ -1,10 +1,10 @@
 import { pick, throttle } from "es-toolkit";
 import { proxy, ref } from "valtio";
 import { z } from "zod";
+import type { SiteStore } from "@/sites/siteStore";
 import type { RecordDefinition, RecordStorage } from "@/storage/recordStorage";
 import { saveRecordOrLog } from "@/storage/storedState";
 import type { Position } from "@core/geography";
-import type { SiteStore } from "../siteStore";
 import { getPositionKey, siteConditionsSchema, type SiteConditions } from "./siteConditions";
 
 const COMMIT_INTERVAL_MS = 300;

@@ -1,7 +1,7 @@
 import type { ApiClient } from "@/api/apiClient";
 import type { LayerCatalog } from "@/layers/layerCatalog";
 import type { CachedPoints } from "@/offline/tiles/cachedPoints";
-import type { Site } from "../siteSchema";
+import type { Site } from "@/sites/siteSchema";
 import type { ConditionsStore } from "./conditionsStore";
 import {
   createHistory,

@@ -2,8 +2,8 @@ import { range } from "es-toolkit";
 import { proxy } from "valtio";
 import type { Connectivity } from "@/api/connectivity";
 import type { LayerCatalog } from "@/layers/layerCatalog";
+import type { SiteStore } from "@/sites/siteStore";
 import { addDays, getUtcDate, type DataDate } from "@core/dataDates";
-import type { SiteStore } from "../siteStore";
 import {
   listCacheTasks,
   listServerTasks,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { formatLatitude, formatLongitude } from "@/i18n/coordinates";
+import { createUniqueDraftSchema, type SiteDraft } from "@/sites/siteSchema";
 import type { Position } from "@core/geography";
-import { createUniqueDraftSchema, type SiteDraft } from "../siteSchema";
 import { coordinateErrorSchema, parseCoordinate, type Axis } from "./coordinateParser";
 import { splitPosition, type PositionText } from "./positionSplitter";
 

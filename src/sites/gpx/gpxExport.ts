@@ -1,7 +1,7 @@
 import XmlBuilder from "fast-xml-builder";
 import { getLocalDate } from "@/i18n/dates";
 import type { TextDocument } from "@/services/services";
-import type { Site } from "../siteSchema";
+import type { Site } from "@/sites/siteSchema";
 
 const xmlBuilder = new XmlBuilder({ ignoreAttributes: false, format: true });
 

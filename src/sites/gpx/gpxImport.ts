@@ -1,8 +1,6 @@
 import { delay } from "es-toolkit";
 import { formatPosition } from "@/i18n/coordinates";
 import type { PickedDocument } from "@/services/services";
-import { positionSchema } from "@core/geography";
-import { BYTES_PER_MB } from "@core/numbers";
 import {
   collectNameKeys,
   createUniqueDraftSchema,
@@ -12,8 +10,10 @@ import {
   textErrorSchema,
   type SiteDraft,
   type TextError,
-} from "../siteSchema";
-import type { SiteStore } from "../siteStore";
+} from "@/sites/siteSchema";
+import type { SiteStore } from "@/sites/siteStore";
+import { positionSchema } from "@core/geography";
+import { BYTES_PER_MB } from "@core/numbers";
 import { parseWaypoint } from "./waypointParser";
 import { findWaypointElements, type ScanFailure } from "./waypointScanner";
 

@@ -2,7 +2,7 @@ import { EntityDecoder } from "@nodable/entities";
 import { attempt } from "es-toolkit";
 import { XMLParser } from "fast-xml-parser";
 import { z } from "zod";
-import type { SiteDraft } from "../siteSchema";
+import type { SiteDraft } from "@/sites/siteSchema";
 
 const xmlParser = new XMLParser({
   ignoreAttributes: false,

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStores } from "@/services/storesContext";
-import { createGpxDocument } from "../gpx/gpxExport";
-import { importGpx, MAX_GPX_SIZE_MB, type ImportReport } from "../gpx/gpxImport";
+import { createGpxDocument } from "@/sites/gpx/gpxExport";
+import { importGpx, MAX_GPX_SIZE_MB, type ImportReport } from "@/sites/gpx/gpxImport";
 
 export function useGpxTransfer() {
   const { t } = useTranslation();

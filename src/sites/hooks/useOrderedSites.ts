@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useSnapshot } from "valtio";
 import { useStores } from "@/services/storesContext";
+import { sortByDistance, sortByName, sortByVisibility } from "@/sites/siteOrder";
+import type { Site } from "@/sites/siteSchema";
 import type { Position } from "@core/geography";
-import { sortByDistance, sortByName, sortByVisibility } from "../siteOrder";
-import type { Site } from "../siteSchema";
 import { useConditionsLookup } from "./useConditionsLookup";
 import { useSites } from "./useSites";
 

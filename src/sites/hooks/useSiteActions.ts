@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { returnToChart } from "@/navigation/returnToChart";
 import { useStores } from "@/services/storesContext";
-import type { Site } from "../siteSchema";
+import type { Site } from "@/sites/siteSchema";
 
 export function useSiteActions(site: Site) {
   const { t } = useTranslation();

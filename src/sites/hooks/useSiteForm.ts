@@ -4,10 +4,10 @@ import { useEffect, useMemo, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useStores } from "@/services/storesContext";
+import { createSiteFormSchema, formatPositionFields } from "@/sites/form/siteFormSchema";
+import { collectNameKeys, type Site } from "@/sites/siteSchema";
 import { playHapticTick } from "@/ui/haptics";
 import type { Position } from "@core/geography";
-import { createSiteFormSchema, formatPositionFields } from "../form/siteFormSchema";
-import { collectNameKeys, type Site } from "../siteSchema";
 import { useDiscardPrompt } from "./useDiscardPrompt";
 
 /** Edits `site`, or adds a site when it is undefined. Goes back after a successful save. */

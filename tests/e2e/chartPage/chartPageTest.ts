@@ -1,7 +1,7 @@
-import { ChartPageHost } from "@dev/chartPageHost";
 import { test as baseTest, expect } from "@playwright/test";
-import { createFieldResponse } from "@tests/chart-page/support/grids";
 import sharp from "sharp";
+import { ChartPageHost } from "@dev/chartPageHost";
+import { createFieldResponse } from "@tests/chart-page/support/grids";
 
 const VIEWPORT = { width: 300, height: 400 };
 export const CENTER = { x: 150, y: 200 };

@@ -1,6 +1,6 @@
+import sharp from "sharp";
 import { createLoadedResponse } from "@dev/chartPageHost";
 import { createFieldResponse } from "@tests/chart-page/support/grids";
-import sharp from "sharp";
 import {
   COLOR_AT_30_M,
   COLOR_AT_40_M,

@@ -8,13 +8,13 @@ import { getVisibilityColor } from "@/layers/visibilityColor";
 import { useUnits } from "@/settings/hooks/useUnits";
 import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
 import { MonthAxis } from "@/sites/components/graphs/IndexAxes";
+import type { Series } from "@/sites/conditions/siteConditions";
 import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
+import { describeVisibility } from "@/sites/siteText";
 import { Text } from "@/ui/Text";
 import { SPACING, useTheme } from "@/ui/theme";
-import { MONTH_COUNT } from "@core/apiSchemas";
-import type { Series } from "@/sites/conditions/siteConditions";
-import { describeVisibility } from "@/sites/siteText";
 import { WrappingRow } from "@/ui/WrappingRow";
+import { MONTH_COUNT } from "@core/apiSchemas";
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 52;

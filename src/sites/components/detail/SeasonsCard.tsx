@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { Series } from "@/sites/conditions/siteConditions";
+import { countValues } from "@/sites/conditions/statistics";
 import { useLoadStatus } from "@/sites/hooks/useLoadStatus";
+import { describeClearestMonths } from "@/sites/siteText";
 import { Card } from "@/ui/Card";
 import { InlineNotice } from "@/ui/InlineNotice";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import type { Series } from "@/sites/conditions/siteConditions";
-import { countValues } from "@/sites/conditions/statistics";
-import { describeClearestMonths } from "@/sites/siteText";
 import { WrappingRow } from "@/ui/WrappingRow";
 import { SeasonBars } from "./SeasonBars";
 

@@ -9,14 +9,6 @@ import { GraphTouchArea } from "@/sites/components/graphs/GraphTouchArea";
 import { DayAxis } from "@/sites/components/graphs/IndexAxes";
 import { LineGraph } from "@/sites/components/graphs/LineGraph";
 import {
-  convertTemperatureSeries,
-  convertVisibilitySeries,
-  createIndexScale,
-} from "@/sites/graphGeometry";
-import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
-import { SPACING, useTheme } from "@/ui/theme";
-import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
-import {
   findLastReading,
   getDayReading,
   getHistoryDate,
@@ -27,10 +19,18 @@ import {
 } from "@/sites/conditions/siteConditions";
 import { countValues, getAverage } from "@/sites/conditions/statistics";
 import {
+  convertTemperatureSeries,
+  convertVisibilitySeries,
+  createIndexScale,
+} from "@/sites/graphGeometry";
+import { useGraphWidth } from "@/sites/hooks/useGraphWidth";
+import {
   describeVisibility,
   formatTemperatureReading,
   formatVisibilityReading,
 } from "@/sites/siteText";
+import { SPACING, useTheme } from "@/ui/theme";
+import { HISTORY_DAY_COUNT } from "@core/apiSchemas";
 import { Figure, FigureRow } from "./Figure";
 
 const VISIBILITY_GRAPH_HEIGHT = 108;

@@ -1,10 +1,10 @@
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { TextField } from "@/ui/TextField";
 import { coordinateErrorSchema, type Axis } from "@/sites/form/coordinateParser";
 import { splitPosition } from "@/sites/form/positionSplitter";
 import type { SiteFormValues } from "@/sites/form/siteFormSchema";
+import { TextField } from "@/ui/TextField";
 
 /** The numeric keypads lack letters, and on iOS the minus. These two open with digits and have both. */
 const KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "visible-password";

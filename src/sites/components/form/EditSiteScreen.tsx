@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { UnknownSiteScreen } from "@/sites/components/SiteMessageScreen";
 import { useRouteSite } from "@/sites/hooks/useRouteSite";
-import { UnknownSiteScreen } from "../SiteMessageScreen";
 import { SiteForm } from "./SiteForm";
 
 export function EditSiteScreen() {

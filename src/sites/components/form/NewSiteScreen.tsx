@@ -2,10 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { parseLinkPosition } from "@/readout/readoutLink";
+import { SiteMessageScreen } from "@/sites/components/SiteMessageScreen";
 import { useSites } from "@/sites/hooks/useSites";
 import { MAX_SITE_COUNT } from "@/sites/siteSchema";
 import { SITE_LIMITS } from "@/sites/siteText";
-import { SiteMessageScreen } from "../SiteMessageScreen";
 import { SiteForm } from "./SiteForm";
 
 export function NewSiteScreen() {

@@ -1,9 +1,9 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { formatPosition } from "@/i18n/coordinates";
-import { InlineNotice } from "@/ui/InlineNotice";
 import { parseCoordinate } from "@/sites/form/coordinateParser";
 import { formatPositionFields, type SiteFormValues } from "@/sites/form/siteFormSchema";
+import { InlineNotice } from "@/ui/InlineNotice";
 
 /** Shows how the typed coordinates were read, or which notations are accepted. */
 export function PositionHint() {

@@ -1,9 +1,9 @@
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { TextField, type TextFieldProps } from "@/ui/TextField";
 import type { SiteFormValues } from "@/sites/form/siteFormSchema";
 import { textErrorSchema } from "@/sites/siteSchema";
 import { SITE_LIMITS } from "@/sites/siteText";
+import { TextField, type TextFieldProps } from "@/ui/TextField";
 
 interface SiteTextFieldProps extends Omit<TextFieldProps, "label"> {
   name: "name" | "notes";

@@ -2,6 +2,8 @@ import { groupBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatNumber } from "@/i18n/quantities";
+import type { ImportReport, WaypointLabel } from "@/sites/gpx/gpxImport";
+import { SITE_LIMITS } from "@/sites/siteText";
 import { Button } from "@/ui/Button";
 import { Footnote } from "@/ui/Footnote";
 import { Icon } from "@/ui/Icon";
@@ -11,8 +13,6 @@ import { SectionTitle } from "@/ui/SectionTitle";
 import { ModalSheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import type { ImportReport, WaypointLabel } from "@/sites/gpx/gpxImport";
-import { SITE_LIMITS } from "@/sites/siteText";
 
 const MAX_LISTED_NAME_COUNT = 8;
 

@@ -6,11 +6,11 @@ import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
 import { useStores } from "@/services/storesContext";
 import { useConditionsLookup } from "@/sites/hooks/useConditionsLookup";
+import { useSites } from "@/sites/hooks/useSites";
+import { SITE_LIMITS } from "@/sites/siteText";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
-import { useSites } from "@/sites/hooks/useSites";
-import { SITE_LIMITS } from "@/sites/siteText";
 
 export function SiteListFooter() {
   const { t } = useTranslation();

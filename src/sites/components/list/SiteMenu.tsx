@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { formatPosition } from "@/i18n/coordinates";
-import { ActionMenu } from "@/ui/ActionMenu";
 import { useSiteActions } from "@/sites/hooks/useSiteActions";
 import type { Site } from "@/sites/siteSchema";
+import { ActionMenu } from "@/ui/ActionMenu";
 
 export function SiteMenu({ site, onClose }: { site: Site; onClose(): void }) {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { ScrollView } from "react-native";
 import { canCompareSites } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
+import { useGpxTransfer } from "@/sites/hooks/useGpxTransfer";
+import { useSites } from "@/sites/hooks/useSites";
 import { ActionMenu } from "@/ui/ActionMenu";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Screen, SCREEN_SCROLL_PROPS } from "@/ui/Screen";
 import { StatusMessage } from "@/ui/StatusMessage";
-import { useGpxTransfer } from "@/sites/hooks/useGpxTransfer";
-import { useSites } from "@/sites/hooks/useSites";
 import { ImportReportSheet } from "./ImportReportSheet";
 import { SiteList } from "./SiteList";
 

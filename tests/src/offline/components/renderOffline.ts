@@ -1,5 +1,5 @@
-import { BYTES_PER_MB } from "@core/numbers";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BYTES_PER_MB } from "@core/numbers";
 import { sendPageMessage } from "@tests/src/support/chartActions";
 import { createLayers, LATEST_DATE, overrideResponse } from "@tests/src/support/fakeServer";
 import { advanceTime, renderApp } from "@tests/src/support/renderApp";
