@@ -12,12 +12,15 @@ export async function createTouchDispatcher(page) {
 export async function swipeElement(locator, { deltaX = 0, deltaY = 0 }) {
   const { x, y, width, height } = await locator.boundingBox();
   const dispatchTouch = await createTouchDispatcher(locator.page());
-  for (const step of range(SWIPE_STEP_COUNT + 1)) {
-    const fraction = step / SWIPE_STEP_COUNT;
-    await dispatchTouch(step === 0 ? "touchStart" : "touchMove", {
-      x: x + width / 2 + deltaX * fraction,
-      y: y + height / 2 + deltaY * fraction,
-    });
-  }
+  const [startPoint, ...movePoints] = range(SWIPE_STEP_COUNT + 1).map((step) => ({
+    x: x + width / 2 + (deltaX * step) / SWIPE_STEP_COUNT,
+    y: y + height / 2 + (deltaY * step) / SWIPE_STEP_COUNT,
+  }));
+  // The first moves are sent with the start. On a busy machine, a wait between them is a long press.
+  await Promise.all([
+    dispatchTouch("touchStart", startPoint),
+    ...movePoints.slice(0, 2).map((point) => dispatchTouch("touchMove", point)),
+  ]);
+  for (const point of movePoints.slice(2)) await dispatchTouch("touchMove", point);
   await dispatchTouch("touchEnd");
 }
