@@ -30,12 +30,12 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies) {
 
   /** A region that was queued offline has the dates of an older layer list. */
   function applyLatestDates(region: OfflineRegion): void {
-    const redateLayer = (layer: TileSet) => ({
+    const applyLatestDate = (layer: TileSet) => ({
       ...layer,
       date: catalog.findLayer(layer.layerId)?.latestDate ?? layer.date,
     });
-    if (region.isNew) region.layers = region.layers.map(redateLayer);
-    region.pendingLayers &&= region.pendingLayers.map(redateLayer);
+    if (region.isNew) region.layers = region.layers.map(applyLatestDate);
+    region.pendingLayers &&= region.pendingLayers.map(applyLatestDate);
     pinRegions(tileCache, state.regions);
   }
 

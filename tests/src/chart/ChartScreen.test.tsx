@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { setAppState } from "@tests/src/support/appState";
 import {
+  failPage,
   getPageCamera,
   getPageLayers,
   longPressChart,
@@ -14,12 +15,6 @@ import { disconnectNetwork, getButton } from "@tests/src/support/screenActions";
 import { createTestServices } from "@tests/src/support/testServices";
 import { createSite, MARKUP_NAME } from "@tests/support/sites";
 import { createCell } from "@tests/support/valueTiles";
-
-async function failPage(chartPage, failureCount) {
-  for (let index = 0; index < failureCount; index += 1) {
-    await sendPageMessage(chartPage, { type: "pageFailed", reason: "the WebGL context was lost" });
-  }
-}
 
 describe("data bar", () => {
   it("shows the visibility under the crosshair", async () => {

@@ -1,10 +1,10 @@
 import { setAppState } from "@tests/src/support/appState";
+import { PAGE_FAILED } from "@tests/src/support/fakeChartPage";
 import { LATEST_DATE } from "@tests/src/support/fakeServer";
 import { CAMERA, startChart } from "@tests/src/support/startChart";
 import { createTestServices } from "@tests/src/support/testServices";
 
 const VISIBILITY_TILE = { layerId: "vis", date: LATEST_DATE, z: 4, x: 5, y: 9 };
-const PAGE_FAILED = { type: "pageFailed", reason: "the WebGL context was lost" };
 
 const createRequest = (tile) => ({ type: "requestTile", requestId: 7, tile });
 

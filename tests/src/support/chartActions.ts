@@ -1,5 +1,5 @@
 import { act } from "@testing-library/react-native";
-import { createViewMessage } from "./fakeChartPage";
+import { createViewMessage, PAGE_FAILED } from "./fakeChartPage";
 import { advanceTime } from "./renderApp";
 
 /** The centre of a visibility cell, far from any coast. */
@@ -19,6 +19,12 @@ export async function moveChart(chartPage, { isSettled = true, ...cameraChanges 
 
 export function longPressChart(chartPage, position = OPEN_OCEAN) {
   return sendPageMessage(chartPage, { type: "longPress", position });
+}
+
+export async function failPage(chartPage, failureCount) {
+  for (let index = 0; index < failureCount; index += 1) {
+    await sendPageMessage(chartPage, PAGE_FAILED);
+  }
 }
 
 export function getPageLayers(chartPage) {

@@ -1,5 +1,7 @@
 import { useEffect, useImperativeHandle } from "react";
 
+export const PAGE_FAILED = { type: "pageFailed", reason: "the WebGL context was lost" };
+
 /** Returns the page's report of a view that is one degree across. */
 export function createViewMessage(camera, isSettled = true) {
   const bounds = [camera.lon - 0.5, camera.lat - 0.5, camera.lon + 0.5, camera.lat + 0.5];
