@@ -2,6 +2,7 @@ import { subscribeKey } from "valtio/utils";
 import { watchForeground } from "@/services/appLifecycle";
 import type { BaseStores } from "@/services/baseStores";
 import { loadStoredState } from "@/storage/storedState";
+import { BYTES_PER_MB } from "@core/numbers";
 import { REGIONS_RECORD } from "./regions/offlineRegion";
 import { createRegionStore } from "./regions/regionStore";
 import { createTileStores } from "./tiles/tileStores";
@@ -19,7 +20,16 @@ export async function createOfflineStores(baseStores: BaseStores) {
     regions.measureIdleRegions();
   }
 
+  /** An unreadable settings record resets the cap, and that must not evict the user's downloads. */
+  function raiseCapAboveRegions(): void {
+    const { pinnedBytes, totalBytes } = tileCache.state;
+    if (pinnedBytes <= tileCache.getCapBytes()) return;
+    settings.setCacheCapMB(Math.ceil(totalBytes / BYTES_PER_MB));
+  }
+
   async function verifyCache(): Promise<void> {
+    await tileCache.indexLoaded;
+    raiseCapAboveRegions();
     await tileCache.reconcileWithDisk();
     if (signal.aborted) return;
     await applyCacheCap();

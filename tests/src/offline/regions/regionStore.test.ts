@@ -1,9 +1,11 @@
 import { uniq } from "es-toolkit";
 import { listRegionKeys } from "@/offline/regions/regionTiles";
+import { DEFAULT_SETTINGS } from "@/settings/settingsStore";
 import { BYTES_PER_MB } from "@core/numbers";
 import { runPendingWork } from "@tests/src/support/appLifetime";
 import { NEXT_DATE } from "@tests/src/support/fakeServer";
 import { startOfflineApp } from "@tests/src/support/startOfflineApp";
+import { writeRecords } from "@tests/src/support/storedRecords";
 import {
   ALLIGATOR_REEF,
   createKey,
@@ -155,6 +157,17 @@ describe("a downloaded region", () => {
     await runPendingWork();
 
     expect(region).toMatchObject({ state: "partial", bytes: 200 * BYTES_PER_MB });
+  });
+
+  it("stays complete when the app starts with a cap below its size", async () => {
+    serveLargeTiles(20 * BYTES_PER_MB);
+    await app.downloadRegion(KEYS_VIEW);
+    await writeRecords({ settings: { ...DEFAULT_SETTINGS, cacheCapMB: 200 } });
+
+    app = await app.restart();
+    await runPendingWork();
+
+    expect(app.regions.state.regions[0].state).toBe("complete");
   });
 });
 
