@@ -23,6 +23,8 @@ function reportTap(map: MapLibreMap, point: Point): void {
     postToApp({ type: "sitePress", siteId: nearestSite.siteId });
   } else if (Math.hypot(point.x - clientWidth / 2, point.y - clientHeight / 2) <= TAP_RADIUS_PX) {
     postToApp({ type: "centerPress", position: convertToPosition(map.getCenter()) });
+  } else {
+    postToApp({ type: "backgroundPress" });
   }
 }
 

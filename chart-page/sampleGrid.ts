@@ -7,7 +7,7 @@ import {
 } from "@core/mercatorGrid";
 import type { TileCoordinates, TileRange } from "@core/tileCoordinates";
 
-/** The side of a raster tile on screen. One is as wide as a value tile. */
+/** The side of a raster tile on screen at a whole zoom. One is as wide as a value tile. */
 export const RASTER_TILE_SIZE_PX = 256;
 
 /** A raster tile is one zoom level deeper than the chart, whose zoom counts 512 px tiles. */

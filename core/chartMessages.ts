@@ -43,6 +43,8 @@ export const pageMessageSchema = z.discriminatedUnion("type", [
   /** A tap at the centre of the page, under the app's crosshair, which passes touches through. */
   z.object({ type: z.literal("centerPress"), position: positionSchema }),
   z.object({ type: z.literal("sitePress"), siteId: z.string() }),
+  /** A tap on neither the crosshair nor a site. */
+  z.object({ type: z.literal("backgroundPress") }),
   z.object({ type: z.literal("requestTile"), requestId: z.int(), tile: requestedTileSchema }),
   z.object({ type: z.literal("cancelTileRequest"), requestId: z.int() }),
   /**

@@ -37,9 +37,9 @@ export function getLayerTileRange(layerId: LayerId, box: BoundingBox, zoom: numb
   return layerId === "truecolor" ? getMercatorTileRange(box, zoom) : getValueTileRange(box, zoom);
 }
 
-/** Returns the tile zoom at which the chart draws a layer. MapLibre rounds for raster sources. */
+/** Returns the tile zoom at which the chart draws a layer. */
 export function getTileZoom(layer: { id: LayerId; maxZoom: number }, chartZoom: number): number {
-  // True-colour tiles are 256 px, half of MapLibre's tile size.
-  const zoomOffset = layer.id === "truecolor" ? 1 : 0;
-  return clampToRange(Math.round(chartZoom) + zoomOffset, 0, layer.maxZoom);
+  // True-colour tiles are 256 px, half of MapLibre's tile size, and MapLibre takes the nearest zoom.
+  const tileZoom = layer.id === "truecolor" ? Math.round(chartZoom) + 1 : Math.floor(chartZoom);
+  return clampToRange(tileZoom, 0, layer.maxZoom);
 }

@@ -40,7 +40,27 @@ export function buildMarkerLayers({ theme }: ThemedChartState): LayerSpecificati
       ...whiteRing,
     }),
     {
-      id: "sites",
+      id: "site-names",
+      type: "symbol",
+      source: "markers",
+      filter: createKindFilter("site"),
+      layout: {
+        "text-field": ["get", "name"],
+        "text-font": getFontStack("Semibold"),
+        "text-size": 13,
+        "text-variable-anchor": ["top", "bottom", "left", "right"],
+        "text-radial-offset": 1.2,
+        "text-justify": "auto",
+      },
+      paint: {
+        "text-color": "#FFFFFF",
+        "text-halo-color": WATER_LABEL_HALO,
+        "text-halo-width": 1.6,
+      },
+    },
+    // MapLibre places a higher layer first, so no name covers the icon of a neighbouring site.
+    {
+      id: "site-icons",
       type: "symbol",
       source: "markers",
       filter: createKindFilter("site"),
@@ -48,18 +68,7 @@ export function buildMarkerLayers({ theme }: ThemedChartState): LayerSpecificati
         "icon-image": SITE_IMAGE_ID,
         "icon-size": ["interpolate", ["linear"], ["zoom"], 2, 0.7, 6, 1],
         "icon-allow-overlap": true,
-        "text-field": ["get", "name"],
-        "text-font": getFontStack("Semibold"),
-        "text-size": 13,
-        "text-variable-anchor": ["top", "bottom", "left", "right"],
-        "text-radial-offset": 1.1,
-        "text-justify": "auto",
-        "text-optional": true,
-      },
-      paint: {
-        "text-color": "#FFFFFF",
-        "text-halo-color": WATER_LABEL_HALO,
-        "text-halo-width": 1.6,
+        "icon-padding": 0,
       },
     },
     createCircleLayer("selection-shadow", "selection", {

@@ -14,6 +14,12 @@ export type TiledSourceId = "basemap" | "overlay" | "depth" | "hillshade" | "ter
 const RESAMPLED_ZOOM_COUNT = 6;
 const TERRAIN_MAX_ZOOM = 10;
 
+/**
+ * MapLibre rounds a raster source's zoom. Declaring tiles √2 times as large makes it round down, as
+ * `getTileZoom` does, which halves the tiles of a view. A smooth field does not show the difference.
+ */
+const FLOORED_ZOOM_TILE_SIZE_PX = Math.floor(RASTER_TILE_SIZE_PX * Math.SQRT2);
+
 /** The URL names the layer, so another overlay replaces the source and never shows the old tiles. */
 function getTileUrls(sourceId: TiledSourceId, layerId: StoredLayerId): string[] {
   return [`${sourceId}://${layerId}/{z}/{x}/{y}`];
@@ -24,11 +30,12 @@ function createRasterSource(
   layerId: StoredLayerId,
   maxZoom: number,
 ): SourceSpecification {
+  const isImagery = layerId === "truecolor";
   return {
     type: "raster",
     tiles: getTileUrls(sourceId, layerId),
-    tileSize: RASTER_TILE_SIZE_PX,
-    maxzoom: layerId === "truecolor" ? maxZoom : maxZoom + RESAMPLED_ZOOM_COUNT,
+    tileSize: isImagery ? RASTER_TILE_SIZE_PX : FLOORED_ZOOM_TILE_SIZE_PX,
+    maxzoom: isImagery ? maxZoom : maxZoom + RESAMPLED_ZOOM_COUNT,
   };
 }
 
