@@ -49,6 +49,7 @@ function createProject(platform, testExtensions) {
 // Screen tests (.tsx) run on both presets. Tests of platform-independent logic (.ts) run once.
 module.exports = {
   projects: [createProject("ios", "{ts,tsx}"), createProject("android", "tsx")],
+  maxWorkers: "100%",
   // The first screen test of a run also transpiles every route.
   testTimeout: 120_000,
 };

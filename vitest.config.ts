@@ -14,6 +14,7 @@ export default defineConfig({
     include: ["tests/**/*.test.ts"],
     exclude: ["tests/src/**", "tests/dev/app/**", "tests/e2e/**"],
     setupFiles: ["tests/support/seedPropertyTests.ts"],
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
