@@ -10,6 +10,8 @@ export async function serveSampleData(maxZooms, selection) {
   const { server, database } = await createDevServer(temporaryDatabase.url, sources);
   await publishSampleData({ database, sources, selection });
   return {
+    database,
+    sources,
     url: await server.listen({ host: "127.0.0.1", port: 0 }),
     close: () => server.close().then(temporaryDatabase.drop),
   };

@@ -5,12 +5,8 @@ import { fastifyStatic } from "@fastify/static";
 import { execa } from "execa";
 import { fastify } from "fastify";
 import { getUtcDate } from "@core/dataDates";
-import { createTemporaryDatabase } from "@dev/database";
-import { createDevServer } from "@dev/devServer";
 import { publishSampleData } from "@dev/sampleData";
-import { createSampleSources } from "@dev/sources/sampleSources";
-
-const FREE_LOOPBACK_PORT = { host: "127.0.0.1", port: 0 };
+import { serveSampleData } from "@tests/support/sampleApi";
 
 const FAILING_SOURCE = { name: "Failing", readDay: () => Promise.reject(new Error("HTTP 500")) };
 
@@ -21,25 +17,16 @@ export const SMALL_DATA_SET = {
 
 /** Publishes sample days up to yesterday. Today's `sst` run fails. */
 async function startSampleApi({ maxZooms, trendDayCount }) {
-  const temporaryDatabase = await createTemporaryDatabase();
-  const sources = createSampleSources(maxZooms);
-  const { server, database } = await createDevServer(temporaryDatabase.url, sources);
   const dayCounts = { vis: trendDayCount, sst: trendDayCount, chl: 1, currents: 1, truecolor: 1 };
-  await publishSampleData({
-    database,
-    sources,
-    selection: { dayCounts, hasBathymetry: true, hasClimatology: true },
-  });
+  const selection = { dayCounts, hasBathymetry: true, hasClimatology: true };
+  const { database, sources, ...api } = await serveSampleData(maxZooms, selection);
   await publishSampleData({
     database,
     sources: { ...sources, sst: { ...sources.sst, gridSources: [FAILING_SOURCE] } },
     selection: { dayCounts: { sst: 1 } },
     latestDate: getUtcDate(new Date()),
   });
-  return {
-    url: await server.listen(FREE_LOOPBACK_PORT),
-    close: () => server.close().then(temporaryDatabase.drop),
-  };
+  return api;
 }
 
 /** Bundles the dev entry for the browser and serves it. */
@@ -58,7 +45,7 @@ async function startPreview() {
   await server.register(fastifyStatic, { root: outputDirectory });
   server.setNotFoundHandler((_request, reply) => reply.sendFile("index.html"));
   return {
-    url: await server.listen(FREE_LOOPBACK_PORT),
+    url: await server.listen({ host: "127.0.0.1", port: 0 }),
     close: () => server.close().then(() => rm(outputDirectory, { recursive: true })),
   };
 }
