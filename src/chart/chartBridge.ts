@@ -39,8 +39,10 @@ export function createChartBridge(dependencies: BridgeDependencies) {
         return chartSheet.openReadout(message.position);
       case "centerPress":
         // The crosshair is hidden while a sheet is open.
-        if (!chartSheet.state.sheet) chartSheet.openReadout(message.position);
-        return;
+        if (chartSheet.state.sheet) return chartSheet.closeSheet();
+        return chartSheet.openReadout(message.position);
+      case "backgroundPress":
+        return chartSheet.closeSheet();
       case "sitePress":
         return router.navigate({ pathname: "/sites/[id]", params: { id: message.siteId } });
       case "requestTile":

@@ -98,7 +98,7 @@ function useCommonSheetProps(onClose: () => void) {
 export function Sheet({ onClose, children, ...detentProps }: SheetProps & DetentProps) {
   const commonProps = useCommonSheetProps(onClose);
   return (
-    <Animated.View exiting={SlideOutDown} style={[StyleSheet.absoluteFill, styles.container]}>
+    <Animated.View exiting={SlideOutDown} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <BottomSheet {...commonProps} {...detentProps} onClose={onClose}>
         <SheetContent onClose={onClose}>{children}</SheetContent>
       </BottomSheet>

@@ -103,6 +103,17 @@ test("a long-press shows the value that /point gives", async ({ app, page }) => 
   await expect(page.getByLabel(/^Visibility:/)).toContainText(`${visM.toFixed(1)} m`);
 });
 
+test("a tap on the chart above an open sheet closes the sheet", async ({ app, page }) => {
+  await app.open();
+  await app.waitForChart();
+  await app.getButton("Layers").click();
+  await app.getButton("Close").waitFor();
+
+  await page.touchscreen.tap(195, 100);
+
+  await expect(app.getButton("Close")).toBeHidden();
+});
+
 test("a shared link opens a readout with the range of diver reports", async ({ app }) => {
   const { lat, lon } = await findCellPosition(
     NORTH_ATLANTIC,

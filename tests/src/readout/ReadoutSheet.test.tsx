@@ -195,6 +195,17 @@ describe("actions", () => {
     expect(chartPage.getLastMessage("setMarkers").markers.selectedPosition).toBeNull();
   });
 
+  it.each([{ type: "backgroundPress" }, { type: "centerPress", position: OPEN_OCEAN }])(
+    "closes on a $type message",
+    async (message) => {
+      const { chartPage } = await openReadout();
+
+      await sendPageMessage(chartPage, message);
+
+      expect(screen.queryByRole("button", { name: "Save as site" })).not.toBeOnTheScreen();
+    },
+  );
+
   it("keeps the selected point above the sheet", async () => {
     const { chartPage } = await openReadout();
     const figure = screen.getByText("12.0 m");
