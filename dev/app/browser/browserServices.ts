@@ -8,15 +8,17 @@ import { createBrowserFileStore } from "./browserFileStore";
 import { browserLocation } from "./browserLocation";
 import { browserNetwork } from "./browserNetwork";
 import { IframeChartHost } from "./IframeChartHost";
-import { loadPreviewFont } from "./previewFont";
+import { suppressClicksAfterDrags } from "./mouseDrags";
+import { loadPreviewStyles } from "./previewStyles";
 import { polyfillTextInputState } from "./textInputState";
 
 /** Playwright sets this localStorage key, because its server listens on a random port. */
 const SERVER_URL_KEY = "previewServerUrl";
 
 export function createBrowserServices(tileDirectoryName: string): PlatformServices {
-  loadPreviewFont();
+  loadPreviewStyles();
   polyfillTextInputState();
+  suppressClicksAfterDrags();
   const devServerUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
   return {
     serverUrl: localStorage.getItem(SERVER_URL_KEY) ?? devServerUrl,

@@ -31,7 +31,7 @@ export function DateScrubber({ width }: { width: number }) {
     if (day && day.date !== activeLayers.state.overlayDate) pickDay(day);
   }
 
-  const { gesture, stripStyle, consumeReleaseClick } = useScrubGesture({
+  const { gesture, stripStyle } = useScrubGesture({
     dayCount: days.length,
     dayWidth,
     viewportWidth: width,
@@ -40,7 +40,6 @@ export function DateScrubber({ width }: { width: number }) {
   });
 
   function handleDayPress(day: ScrubberDay): void {
-    if (consumeReleaseClick()) return;
     if (day.availability === "locked") openPaywall(() => pickDay(day));
     else pickDay(day);
   }

@@ -30,12 +30,10 @@ export function useScrubGesture({
     dayIndex: number;
     translationX: number;
   } | null>(null);
-  const wasLastTouchDrag = useSharedValue(false);
 
   const gesture = Gesture.Pan()
     .withTestId("date-scrubber")
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onBegin(() => wasLastTouchDrag.set(false))
     .onUpdate(({ translationX }) => {
       const { startIndex, dayIndex: previousIndex } = drag.get() ?? {
         startIndex: selectedIndex,
@@ -45,10 +43,7 @@ export function useScrubGesture({
       drag.set({ startIndex, dayIndex, translationX });
       if (dayIndex !== previousIndex) scheduleOnRN(onScrub, dayIndex);
     })
-    .onEnd(() => {
-      drag.set(null);
-      wasLastTouchDrag.set(true);
-    });
+    .onEnd(() => drag.set(null));
 
   const stripStyle = useAnimatedStyle(() => {
     const activeDrag = drag.get();
@@ -62,12 +57,5 @@ export function useScrubGesture({
     return { transform: [{ translateX }] };
   });
 
-  /** Returns true once after a drag, for the click with which a mouse ends it. */
-  function consumeReleaseClick(): boolean {
-    const isReleaseClick = wasLastTouchDrag.get();
-    wasLastTouchDrag.set(false);
-    return isReleaseClick;
-  }
-
-  return { gesture, stripStyle, consumeReleaseClick };
+  return { gesture, stripStyle };
 }
