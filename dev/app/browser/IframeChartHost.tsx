@@ -7,10 +7,15 @@ import chartPageAsset from "@assets/generated/chart-page.html";
 /** Defines the object that react-native-webview injects, and makes a held mouse button a long press. */
 const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: (json) => parent.postMessage(json, "*") };
-  addEventListener("mousedown", ({ target, clientX, clientY }) => {
-    const longPress = new MouseEvent("contextmenu", { bubbles: true, clientX, clientY });
-    const release = new MouseEvent("mouseup", { bubbles: true, clientX, clientY });
-    const timer = setTimeout(() => [longPress, release].forEach((event) => target.dispatchEvent(event)), 500);
+  addEventListener("mousedown", ({ target, button, clientX, clientY }) => {
+    if (button !== 0) return;
+    const dispatchMouseEvent = (type, button) =>
+      target.dispatchEvent(new MouseEvent(type, { bubbles: true, button, clientX, clientY }));
+    const timer = setTimeout(() => {
+      // MapLibre reports only a complete right click, and none while the left button is down.
+      dispatchMouseEvent("mouseup", 0);
+      for (const type of ["mousedown", "contextmenu", "mouseup"]) dispatchMouseEvent(type, 2);
+    }, 500);
     onmouseup = () => clearTimeout(timer);
     onmousemove = (event) => {
       if (Math.hypot(event.clientX - clientX, event.clientY - clientY) > 8) clearTimeout(timer);
