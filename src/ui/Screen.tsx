@@ -40,7 +40,7 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const renderHeaderActions = () => <View style={styles.headerActions}>{headerActions}</View>;
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <View style={styles.screen}>
       <Stack.Screen
         options={{
           title,
@@ -49,8 +49,26 @@ export function Screen(props: ScreenProps) {
         }}
       />
       {children}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>}
     </View>
+  );
+}
+
+/** Without a footer it extends to the bottom edge, and its content ends above the home indicator. */
+export function ScreenScrollView({
+  hasFooter = false,
+  children,
+}: PropsWithChildren<{ hasFooter?: boolean }>) {
+  const insets = useSafeAreaInsets();
+  // On iOS, `contentInsetAdjustmentBehavior` adds the inset.
+  const paddingBottom = SPACING.lg + (hasFooter || Platform.OS === "ios" ? 0 : insets.bottom);
+  return (
+    <ScrollView
+      {...SCREEN_SCROLL_PROPS}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -58,7 +76,7 @@ export function Screen(props: ScreenProps) {
 export function ScrollScreen({ children, ...props }: ScreenProps) {
   return (
     <Screen {...props}>
-      <ScrollView {...SCREEN_SCROLL_PROPS}>{children}</ScrollView>
+      <ScreenScrollView hasFooter={Boolean(props.footer)}>{children}</ScreenScrollView>
     </Screen>
   );
 }

@@ -49,7 +49,7 @@ export function SiteForm({ title, site, initialPosition }: SiteFormProps) {
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
-        style={[styles.footer, { backgroundColor: colors.background }]}
+        style={[styles.footer, { marginBottom: insets.bottom, backgroundColor: colors.background }]}
       >
         <Button
           label={t("common.actions.save")}

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 import { canCompareSites } from "@/premium/accessRules";
 import { useIsPremium } from "@/premium/hooks/useIsPremium";
 import { usePaywall } from "@/premium/hooks/usePaywall";
@@ -10,7 +9,7 @@ import { useSites } from "@/sites/hooks/useSites";
 import { ActionMenu } from "@/ui/ActionMenu";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
-import { Screen, SCREEN_SCROLL_PROPS } from "@/ui/Screen";
+import { Screen, ScreenScrollView } from "@/ui/Screen";
 import { StatusMessage } from "@/ui/StatusMessage";
 import { ImportReportSheet } from "./ImportReportSheet";
 import { SiteList } from "./SiteList";
@@ -34,7 +33,7 @@ function CompareButton() {
 function EmptyList({ onImport }: { onImport(): void }) {
   const { t } = useTranslation();
   return (
-    <ScrollView {...SCREEN_SCROLL_PROPS}>
+    <ScreenScrollView>
       <StatusMessage
         icon="saveSite"
         title={t("sites.list.emptyTitle")}
@@ -48,7 +47,7 @@ function EmptyList({ onImport }: { onImport(): void }) {
           onPress={onImport}
         />
       </StatusMessage>
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
 
