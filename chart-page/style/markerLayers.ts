@@ -50,6 +50,7 @@ export function buildMarkerLayers({ theme }: ThemedChartState): LayerSpecificati
         "text-size": 13,
         "text-variable-anchor": ["top", "bottom", "left", "right"],
         "text-radial-offset": 1.2,
+        "text-padding": 0,
         "text-justify": "auto",
       },
       paint: {
@@ -68,7 +69,8 @@ export function buildMarkerLayers({ theme }: ThemedChartState): LayerSpecificati
         "icon-image": SITE_IMAGE_ID,
         "icon-size": ["interpolate", ["linear"], ["zoom"], 2, 0.7, 6, 1],
         "icon-allow-overlap": true,
-        "icon-padding": 0,
+        // A name may overlap the image's shadow.
+        "icon-padding": -5,
       },
     },
     createCircleLayer("selection-shadow", "selection", {
