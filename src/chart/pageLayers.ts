@@ -1,3 +1,4 @@
+import { t } from "i18next";
 import { formatLength, joinQuantity } from "@/i18n/quantities";
 import type { UnitSystem } from "@/i18n/units";
 import type { ActiveLayersState } from "@/layers/activeLayers";
@@ -21,10 +22,12 @@ interface PageLayerInputs
 export function buildPageLayers(inputs: PageLayerInputs): ChartLayers {
   const { overlayId, overlayDate, visibilityDate, motion, tileRevision } = inputs;
   const getMaxZoom = (layerId: LayerId) => findMaxZoom(inputs.catalogLayers, layerId);
-  const levels = CONTOUR_LEVELS_M.map((visibilityM) => ({
-    visibilityM,
-    label: joinQuantity(formatLength(visibilityM, inputs.units)),
-  }));
+  const levels = CONTOUR_LEVELS_M.map((visibilityM) => {
+    const length = joinQuantity(formatLength(visibilityM, inputs.units));
+    // Over another overlay, a line labelled with a bare length reads as a depth contour.
+    const label = overlayId === "vis" ? length : t("chart.contourLabel", { length });
+    return { visibilityM, label };
+  });
   // The page hatches an overlay without a date. Hatching means "not saved", so it is for offline only.
   const hasOverlay = overlayDate !== null || inputs.isOffline;
 

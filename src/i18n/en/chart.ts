@@ -12,6 +12,7 @@ export const chart = {
     locate: "Show my position",
     compass: "Turn north up",
   },
+  contourLabel: "Vis {{length}}",
   loading: "Loading chart",
   pageFailed: {
     title: "The chart didn’t load",

@@ -73,6 +73,14 @@ describe("Layer Picker", () => {
     expect(getPageLayers(chartPage).overlay.layerId).toBe("sst");
   });
 
+  it("labels the contours as visibility over another layer", async () => {
+    const { user, chartPage } = await renderAndPress("Layers", { isPremium: true });
+
+    await user.press(getLayerRow(/^Temperature/));
+
+    expect(getPageLayers(chartPage).contours.levels[0].label).toBe("Vis 3 m");
+  });
+
   it("disables the slider of a locked layer", async () => {
     await renderAndPress("Layers");
 
