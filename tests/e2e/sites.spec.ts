@@ -91,6 +91,18 @@ test("deletes a swiped site after confirmation", async ({ app, page }) => {
   await expect(app.getText("No sites yet")).toBeVisible();
 });
 
+test("closes a swiped row when another is swiped", async ({ app }) => {
+  await openWithSites(app, "/sites", [ALLIGATOR_REEF, RED_SEA]);
+  // This order does not change as the conditions load.
+  await app.getText("Name").click();
+  await swipeElement(app.getButton(/^Alligator Reef, /), { deltaX: -120 });
+  await app.getButton("Delete Alligator Reef").waitFor();
+
+  await swipeElement(app.getButton(/^Red Sea, /), { deltaX: -120 });
+
+  await expect(app.getButton("Delete Alligator Reef")).toBeHidden();
+});
+
 test("scrolls the page with a vertical drag that starts on the trend", async ({ app, page }) => {
   const [site] = await findObservedSites();
   await page.setViewportSize({ width: 320, height: 568 });

@@ -1,5 +1,5 @@
 import { getDistance } from "geolib";
-import { useCallback, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewToken } from "react-native";
 import { useSnapshot } from "valtio";
@@ -16,6 +16,7 @@ import { SegmentedControl } from "@/ui/SegmentedControl";
 import { SiteListFooter } from "./SiteListFooter";
 import { SiteMenu } from "./SiteMenu";
 import { SiteRow } from "./SiteRow";
+import type { SwipeableRef } from "./SwipeToDelete";
 
 export function SiteList() {
   const { t } = useTranslation();
@@ -27,6 +28,12 @@ export function SiteList() {
   const [query, setQuery] = useState("");
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const [menuSite, setMenuSite] = useState<Site | null>(null);
+  const openRowRef = useRef<SwipeableRef>(null);
+
+  const closeOtherRow = useCallback((swipeableRef: SwipeableRef) => {
+    if (openRowRef.current !== swipeableRef) openRowRef.current?.current?.close();
+    openRowRef.current = swipeableRef;
+  }, []);
 
   const prioritizeVisibleRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Site>[] }) =>
@@ -80,6 +87,7 @@ export function SiteList() {
             conditions={getConditions(site)}
             distanceM={origin && getDistance(origin.position, site)}
             onOpenMenu={setMenuSite}
+            onSwipeOpen={closeOtherRow}
           />
         )}
         onViewableItemsChanged={prioritizeVisibleRows}

@@ -20,7 +20,7 @@ import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useIsNarrowLayout } from "@/ui/useIsNarrowLayout";
-import { SwipeToDelete } from "./SwipeToDelete";
+import { SwipeToDelete, type SwipeableRef } from "./SwipeToDelete";
 import { VisibilityBadge } from "./VisibilityBadge";
 
 interface SiteRowProps {
@@ -28,10 +28,11 @@ interface SiteRowProps {
   conditions: SiteConditions;
   distanceM?: number;
   onOpenMenu(site: Site): void;
+  onSwipeOpen(swipeableRef: SwipeableRef): void;
 }
 
 export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
-  const { site, conditions, distanceM, onOpenMenu } = props;
+  const { site, conditions, distanceM, onOpenMenu, onSwipeOpen } = props;
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const units = useUnits();
@@ -56,6 +57,7 @@ export const SiteRow = memo(function SiteRow(props: SiteRowProps) {
   return (
     <SwipeToDelete
       label={t("sites.actions.deleteSite", { name: site.name })}
+      onOpen={onSwipeOpen}
       onDelete={requestDeletion}
     >
       <Touchable

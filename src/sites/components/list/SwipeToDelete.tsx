@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from "react";
+import { useRef, useState, type PropsWithChildren, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -12,16 +12,25 @@ const ACTION_WIDTH = 88;
 /** Longer than any drag, so that a closed row leaves a rightward swipe to the back gesture. */
 const UNREACHABLE_OFFSET = 10_000;
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface SwipeToDeleteProps extends PropsWithChildren {
   /** The accessibility label of the revealed button. */
   label: string;
+  onOpen(swipeableRef: SwipeableRef): void;
   onDelete(): void;
 }
 
-export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ label, onOpen, onDelete, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function handleOpen(): void {
+    setIsOpen(true);
+    onOpen(swipeableRef);
+  }
 
   const renderDeleteButton = (swipeable: SwipeableMethods) => (
     <Touchable
@@ -42,10 +51,11 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       dragOffsetFromLeftEdge={isOpen ? undefined : UNREACHABLE_OFFSET}
       renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillOpen={handleOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
