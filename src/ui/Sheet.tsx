@@ -8,7 +8,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { SlideOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetTitleBar } from "./SheetTitleBar";
@@ -18,6 +18,9 @@ import { useBackButton } from "./useBackButton";
 /** By default a drag in any direction moves the sheet, and on Android cancels a slider's drag. */
 const DRAG_ACTIVATION_OFFSETS: [up: number, down: number] = [-12, 12];
 const DRAG_FAILURE_OFFSETS: [left: number, right: number] = [-16, 16];
+
+/** Keeps a sheet from stretching across a tablet. */
+const MAX_SHEET_WIDTH = 560;
 
 interface SheetProps extends PropsWithChildren {
   onClose(): void;
@@ -82,6 +85,7 @@ function SheetContent({ onClose, children }: SheetProps) {
 
 function useCommonSheetProps(onClose: () => void) {
   useBackButton(onClose);
+  const excessWidth = Math.max(useWindowDimensions().width - MAX_SHEET_WIDTH, 0);
   return {
     // The default groups the whole sheet into one accessibility element.
     accessible: false,
@@ -89,6 +93,7 @@ function useCommonSheetProps(onClose: () => void) {
     activeOffsetY: DRAG_ACTIVATION_OFFSETS,
     failOffsetX: DRAG_FAILURE_OFFSETS,
     topInset: useSafeAreaInsets().top + SPACING.sm,
+    style: { marginHorizontal: excessWidth / 2 },
     handleComponent: Grabber,
     backgroundComponent: Background,
   };
