@@ -4,8 +4,8 @@ import { Asset } from "expo-asset";
 /** Inter stands in for the phone's system font, so screenshots are the same on every machine. */
 const FONT_RULES = `
   @font-face { font-family: Preview; font-weight: 100 900; src: url("${Asset.fromModule(interFont).uri}"); }
-  #root [dir], #root input, #root textarea { font-family: Preview, sans-serif; letter-spacing: -0.02em; }
-  #root h1 { font-family: Preview, sans-serif !important; }
+  body [dir], #root input, #root textarea { font-family: Preview, sans-serif; letter-spacing: -0.02em; }
+  body h1 { font-family: Preview, sans-serif !important; }
 `;
 
 /** A native header insets its actions. In the web header they follow the title, with no inset. */
