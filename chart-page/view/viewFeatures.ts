@@ -94,11 +94,9 @@ export function updateViewFeatures(state: ChartState, { camera, bounds }: ChartV
   const { overlay, contours } = state.layers;
   const revisions = state.layerRevisions;
   const symbol = getCurrentSymbol(state);
-  const range = getMercatorTileRange(bounds, Math.round(camera.zoom) + RASTER_ZOOM_OFFSET);
-  const basemapRange = getMercatorTileRange(
-    bounds,
-    clampToRange(Math.floor(camera.zoom), 0, BASEMAP_MAX_ZOOM),
-  );
+  const wholeZoom = Math.floor(camera.zoom);
+  const range = getMercatorTileRange(bounds, wholeZoom + RASTER_ZOOM_OFFSET);
+  const basemapRange = getMercatorTileRange(bounds, clampToRange(wholeZoom, 0, BASEMAP_MAX_ZOOM));
   const currentInput = overlay?.date
     ? { layer: overlay, range, revision: revisions.currents }
     : null;

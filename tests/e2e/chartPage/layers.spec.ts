@@ -75,7 +75,7 @@ test("labels a contour with the app's text", async ({ page, host }) => {
     .toContainEqual({ visibilityM: 30, label: "98 ft" });
 });
 
-test("requests colours and contours at the rounded chart zoom, each tile once", async ({
+test("requests colours and contours at the chart zoom rounded down, each tile once", async ({
   page,
   host,
 }) => {
@@ -85,7 +85,7 @@ test("requests colours and contours at the rounded chart zoom, each tile once", 
   await waitForColor(page, COLOR_AT_30_M);
 
   const tilePaths = listRequestedTiles(host, "vis").map(({ z, x, y }) => `${z}/${x}/${y}`);
-  expect(tilePaths.sort()).toEqual(["3/1/3", "3/1/4", "3/2/3", "3/2/4"]);
+  expect(tilePaths.sort()).toEqual(["2/0/1", "2/0/2", "2/1/1", "2/1/2"]);
 });
 
 test("keeps drawing a day until the next day's tiles arrive", async ({ page, host }) => {
@@ -186,7 +186,7 @@ test("draws a site name with markup as typed", async ({ page, host }) => {
       page.evaluate(() =>
         window.chartMap
           .queryRenderedFeatures()
-          .map(({ layer }) => String(layer.layout["text-field"])),
+          .flatMap(({ layer }) => layer.layout["text-field"]?.toString() ?? []),
       ),
     )
     .toEqual([`</script><b>"Diver's" & co`]);
