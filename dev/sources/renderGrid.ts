@@ -16,7 +16,7 @@ import { getSampleDegrees, type SourceGrid } from "@server/sources/sourceGrid";
 import type { GridLayerId } from "@server/sources/sources";
 
 /** Coarser than the step of a tile and finer than the readout's. It keeps a month within 2 GB. */
-const SECCHI_STEP_M = 0.03;
+const SECCHI_STEP_M = 0.05;
 
 export type GridContent =
   | { sourceId: GridLayerId; date: DataDate }
