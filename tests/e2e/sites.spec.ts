@@ -11,16 +11,6 @@ function openWithSites(app, url, sites) {
   return app.open({ url, isPremium: true, sites });
 }
 
-/** The sample clouds move with the date, so any one site may have no observed day. */
-async function findObservedSites() {
-  const observedSites = [];
-  for (const site of [RED_SEA, RAJA_AMPAT, ...DIVE_SITES]) {
-    const days = await fetchApiJson(`/sites/history?lat=${site.lat}&lon=${site.lon}`);
-    if (days.some((day) => day.visM !== null)) observedSites.push(site);
-  }
-  return observedSites;
-}
-
 test("acceptance 3: a site saved from the chart replaces the empty list", async ({ app, page }) => {
   await app.open({ lastCenter: null });
   await app.getButton("Sites").click();
@@ -50,7 +40,7 @@ test("acceptance 4: a blank name disables Save with Name required", async ({ app
 });
 
 test("acceptance 11: Compare shows three lines and their averages", async ({ app, page }) => {
-  await openWithSites(app, "/sites", (await findObservedSites()).slice(0, 3));
+  await openWithSites(app, "/sites", [RED_SEA, RAJA_AMPAT, ALLIGATOR_REEF]);
 
   await app.getButton("Compare sites").click();
 

@@ -7,6 +7,7 @@ import { listEntitledTileSets } from "@/offline/tileSets";
 import { WORLD_BOX } from "@core/geography";
 import { positionArbitrary } from "@tests/support/geographyArbitraries";
 import { startTileStores } from "@tests/support/nodeTileStores";
+import { createSampleSources } from "@dev/sources/sampleSources";
 import { serveSampleData } from "@tests/support/sampleApi";
 
 const MAX_ZOOMS = { vis: 1, sst: 0, chl: 0, currents: 0, bathy: 2 };
@@ -18,7 +19,7 @@ let stores;
 let previousDate;
 
 beforeAll(async () => {
-  server = await serveSampleData(MAX_ZOOMS, SELECTION);
+  server = await serveSampleData(createSampleSources(MAX_ZOOMS), SELECTION);
   stores = await startTileStores({ serverUrl: server.url });
   await stores.setConnected(true);
   const { layers } = stores.catalog.state;

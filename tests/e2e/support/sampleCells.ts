@@ -16,8 +16,7 @@ async function fetchValueTile(key) {
 
 /**
  * Returns the centre of the first cell over `box` that satisfies `predicate(readCell)`, where
- * `readCell("vis" | "bathy", columnOffset, rowOffset)` samples the latest day. The sample ocean's
- * cloud differs from day to day, so a fixed position would not do.
+ * `readCell("vis" | "bathy", columnOffset, rowOffset)` samples the latest day.
  */
 export async function findCellPosition(box, predicate) {
   const { latestDate, maxZoom } = await fetchVisibilityLayer();

@@ -4,8 +4,9 @@ import { join } from "node:path";
 import { fastifyStatic } from "@fastify/static";
 import { execa } from "execa";
 import { fastify } from "fastify";
-import { getUtcDate } from "@core/dataDates";
+import { addDays, countDaysBetween, getUtcDate, getUtcYesterday } from "@core/dataDates";
 import { publishSampleData } from "@dev/sampleData";
+import { createSampleSources } from "@dev/sources/sampleSources";
 import { serveSampleData } from "@tests/support/sampleApi";
 
 const FAILING_SOURCE = { name: "Failing", readDay: () => Promise.reject(new Error("HTTP 500")) };
@@ -15,11 +16,23 @@ export const SMALL_DATA_SET = {
   trendDayCount: 6,
 };
 
+const LATEST_SAMPLE_DATE = "2027-01-08";
+
+/** Shifts the dates of `vis`, so that yesterday has the same cloud whenever the tests run. */
+function createRepeatableSources(maxZooms) {
+  const sources = createSampleSources(maxZooms);
+  const [source] = sources.vis.gridSources;
+  const offsetDays = countDaysBetween(getUtcYesterday(), LATEST_SAMPLE_DATE);
+  const readDay = (date, createGrid) => source.readDay(addDays(date, offsetDays), createGrid);
+  return { ...sources, vis: { ...sources.vis, gridSources: [{ ...source, readDay }] } };
+}
+
 /** Publishes sample days up to yesterday. Today's `sst` run fails. */
 async function startSampleApi({ maxZooms, trendDayCount }) {
   const dayCounts = { vis: trendDayCount, sst: trendDayCount, chl: 1, currents: 1, truecolor: 1 };
   const selection = { dayCounts, hasBathymetry: true, hasClimatology: true };
-  const { database, sources, ...api } = await serveSampleData(maxZooms, selection);
+  const sources = createRepeatableSources(maxZooms);
+  const { database, ...api } = await serveSampleData(sources, selection);
   await publishSampleData({
     database,
     sources: { ...sources, sst: { ...sources.sst, gridSources: [FAILING_SOURCE] } },
