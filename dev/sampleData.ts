@@ -91,21 +91,27 @@ export async function publishSampleData({
     }
   }
 
-  async function publishVisibility() {
+  async function publishRecentVisibility() {
     await publishDays(["vis"], RECENT_DAYS);
     await publishDays(["vis"], NEWEST_DAY);
     reportProgress(`visibility is ready for the newest ${MAX_AGE_DAYS + 1} days`);
-    await publishDays(["vis"], OLDER_DAYS);
-    reportProgress("visibility is ready for the older days");
   }
 
-  async function publishOtherLayers() {
+  async function publishNewestOtherLayers() {
     if (selection.hasBathymetry) {
       await importBathymetry(pipeline);
       reportProgress("bathymetry is ready");
     }
     await publishDays(OTHER_LAYER_IDS, NEWEST_DAY);
     reportProgress("the other layers are ready for the newest day");
+  }
+
+  async function publishOlderVisibility() {
+    await publishDays(["vis"], OLDER_DAYS);
+    reportProgress("visibility is ready for the older days");
+  }
+
+  async function publishOlderOtherLayers() {
     if (selection.hasClimatology) {
       await buildClimatology(pipeline);
       reportProgress("the climatology is ready");
@@ -117,7 +123,8 @@ export async function publishSampleData({
 
   try {
     // A grid is rendered on one thread, so two sequences keep two cores busy.
-    await Promise.all([publishVisibility(), publishOtherLayers()]);
+    await Promise.all([publishRecentVisibility(), publishNewestOtherLayers()]);
+    await Promise.all([publishOlderVisibility(), publishOlderOtherLayers()]);
     return runs;
   } finally {
     await pipeline.close();
