@@ -30,9 +30,11 @@ export function SiteList() {
   const [menuSite, setMenuSite] = useState<Site | null>(null);
   const openRowRef = useRef<SwipeableRef>(null);
 
-  const closeOtherRow = useCallback((swipeableRef: SwipeableRef) => {
+  const handleSwipeOpen = useCallback((swipeableRef: SwipeableRef) => {
     if (openRowRef.current !== swipeableRef) openRowRef.current?.current?.close();
     openRowRef.current = swipeableRef;
+    // A swipe that starts slowly has also counted as a long press.
+    setMenuSite(null);
   }, []);
 
   const prioritizeVisibleRows = useCallback(
@@ -87,7 +89,7 @@ export function SiteList() {
             conditions={getConditions(site)}
             distanceM={origin && getDistance(origin.position, site)}
             onOpenMenu={setMenuSite}
-            onSwipeOpen={closeOtherRow}
+            onSwipeOpen={handleSwipeOpen}
           />
         )}
         onViewableItemsChanged={prioritizeVisibleRows}
