@@ -25,7 +25,7 @@ type OverlayInput = FeatureInput<ChartLayers["overlay"]>;
 type ArrowInput = OverlayInput & { basemapRange: TileRange };
 type ContourInput = FeatureInput<ChartLayers["contours"]> & { basemapRange: TileRange };
 
-const CONTOUR_SAMPLES_PER_TILE = 80;
+const CONTOUR_SAMPLES_PER_TILE = 120;
 const CURRENT_SAMPLES_PER_TILE = 30;
 
 function createJobArea(range: TileRange, samplesPerTile: number, signal: AbortSignal): JobArea {

@@ -2,7 +2,7 @@ import type { ContourLevel } from "@core/chartMessages";
 import type { Feature } from "geojson";
 import { createLineFeature, createPointFeature } from "../geojson";
 import { getSampleCoordinates, type SampleGrid } from "../sampleGrid";
-import { selectLabelPoints, traceContourLines, type GridPoint } from "./contours";
+import { selectLabelPoints, simplifyLine, traceContourLines, type GridPoint } from "./contours";
 import type { LandPredicate } from "./landPredicate";
 import { discardSparseSamples, type SampledField } from "./resampling";
 
@@ -46,7 +46,9 @@ export function buildContourFeatures(
       (point) => !overlapsLand(point),
     );
     return [
-      ...lines.map((line) => createLineFeature(line.map(getCoordinates), { visibilityM })),
+      ...lines.map((line) =>
+        createLineFeature(simplifyLine(line).map(getCoordinates), { visibilityM }),
+      ),
       ...labelPoints.map((point) =>
         createPointFeature(getCoordinates(point), { visibilityM, label }),
       ),

@@ -1,5 +1,6 @@
 import { chunk } from "es-toolkit";
 import maplibreContour from "maplibre-contour";
+import simplify from "simplify-js";
 import type { CellGrid } from "./resampling";
 
 /** A fractional position in a sample grid. */
@@ -10,6 +11,9 @@ const SINGLE_LEVEL_INTERVAL = 1e6;
 
 /** `generateIsolines` rounds its coordinates to whole units. */
 const UNITS_PER_SAMPLE = 256;
+
+/** Under half a pixel on screen. */
+const SIMPLIFICATION_TOLERANCE_SAMPLES = 0.1;
 
 /** Lines end at samples without data, so a cloud gap gets no outline. */
 export function traceContourLines(
@@ -25,6 +29,12 @@ export function traceContourLines(
   return Object.values(maplibreContour.generateIsolines(SINGLE_LEVEL_INTERVAL, heights, extent, 0))
     .flat()
     .map((line) => chunk(line, 2).map(([x, y]) => [x / UNITS_PER_SAMPLE, y / UNITS_PER_SAMPLE]));
+}
+
+/** MapLibre copies every vertex on the main thread, so only those that shape the line are kept. */
+export function simplifyLine(line: GridPoint[]): GridPoint[] {
+  const points = line.map(([x, y]) => ({ x, y }));
+  return simplify(points, SIMPLIFICATION_TOLERANCE_SAMPLES, true).map(({ x, y }) => [x, y]);
 }
 
 /**

@@ -13,7 +13,7 @@ import { encodeTerrain, shadeSeabed } from "./seabed";
 import { getTileCells } from "./tileCells";
 import { getValueSpread } from "./valueSpread";
 
-const CONTOUR_SMOOTHING_SAMPLES = 2;
+const CONTOUR_SMOOTHING_SAMPLES = 3;
 
 function transferPixels(pixels: Pixels): Pixels {
   return transfer(pixels, [pixels.buffer]);

@@ -1,4 +1,4 @@
-import { selectLabelPoints, traceContourLines } from "@chart-page/worker/contours";
+import { selectLabelPoints, simplifyLine, traceContourLines } from "@chart-page/worker/contours";
 import { expect, it } from "vitest";
 import { createCellGrid } from "../support/grids";
 
@@ -45,5 +45,20 @@ it("selects the vertex nearest to the centre of each label square", () => {
   expect(selectLabelPoints([line], 10)).toEqual([
     [4, 5],
     [16, 5],
+  ]);
+});
+
+it("drops the vertices of a straight stretch when simplifying", () => {
+  const line = [
+    [0, 0],
+    [1, 0],
+    [2, 0],
+    [2, 1],
+  ];
+
+  expect(simplifyLine(line)).toEqual([
+    [0, 0],
+    [2, 0],
+    [2, 1],
   ]);
 });
