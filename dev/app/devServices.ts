@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { NativeModules, Platform } from "react-native";
 import { createPhoneServices } from "@/services/phone/phoneServices";
 import type { Services } from "@/services/services";
 import { createLoadFailureNotifier } from "@/storage/loadFailureNotice";
@@ -15,8 +15,11 @@ const TILE_DIRECTORY_NAME = `tiles-${DATA_MODE}`;
 /** The API runs on the same host as Metro. */
 function getDevServerUrl(): string {
   const hostUri = Constants.expoConfig?.hostUri;
-  if (!hostUri) throw new Error("the manifest has no hostUri; start the app with npm run dev");
-  return `http://${new URL(`http://${hostUri}`).hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+  // Expo Go gets its manifest from Metro. A debug build embeds one without hostUri.
+  const metroUrl: string = hostUri
+    ? `http://${hostUri}`
+    : NativeModules.SourceCode.getConstants().scriptURL;
+  return `http://${new URL(metroUrl).hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
 export async function createDevServices() {
