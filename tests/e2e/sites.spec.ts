@@ -94,9 +94,8 @@ test("closes a swiped row when another is swiped", async ({ app }) => {
 });
 
 test("scrolls the page with a vertical drag that starts on the trend", async ({ app, page }) => {
-  const [site] = await findObservedSites();
   await page.setViewportSize({ width: 320, height: 568 });
-  await openWithSites(app, `/sites/${site.id}`, [site]);
+  await openWithSites(app, `/sites/${ALLIGATOR_REEF.id}`, [ALLIGATOR_REEF]);
 
   await swipeElement(page.getByRole("slider", { name: "30-day trend" }), { deltaY: -300 });
 
